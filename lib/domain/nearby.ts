@@ -1,0 +1,35 @@
+import { hasAmenity } from './amenities';
+import { groupItems } from './collections';
+import { sortByDistance, sortNorthToSouth } from './geometry';
+import type { Coordinates, Feature } from './models';
+
+const NEAREST_PARK_COUNT = 3;
+
+function isParkWithParking(feature: Feature): boolean {
+  return (
+    (feature.type === 'park' || feature.type === 'inletPark') && hasAmenity(feature, 'parking')
+  );
+}
+
+const NEARBY_CATEGORIES: ((feature: Feature) => boolean)[] = [
+  ({ type }) => type === 'restroom',
+  ({ type }) => type === 'lifeguard',
+  isParkWithParking,
+];
+
+/** Returns the restroom, the lifeguard station and the park with parking nearest to `origin`. */
+export function findNearbyFeatures(features: readonly Feature[], origin: Feature): Feature[] {
+  const candidates = sortByDistance(features, origin).filter(({ id }) => id !== origin.id);
+  return NEARBY_CATEGORIES.flatMap((isInCategory) => candidates.find(isInCategory) ?? []);
+}
+
+/** Returns the nearest parks with parking or, with no `position`, one in each town. */
+export function findParkingAlternatives(
+  features: readonly Feature[],
+  position: Coordinates | undefined,
+): Feature[] {
+  const parks = features.filter(isParkWithParking);
+  if (position) return sortByDistance(parks, position).slice(0, NEAREST_PARK_COUNT);
+  const parksByTown = groupItems(sortNorthToSouth(parks), ({ town }) => town);
+  return [...parksByTown.values()].flatMap((townParks) => townParks.slice(0, 1));
+}
