@@ -1,0 +1,28 @@
+import { useShallow } from 'zustand/react/shallow';
+import type { Feature } from '@/lib/domain/models';
+import {
+  getStatusAge,
+  getStatusReport,
+  type StatusAge,
+  type StatusReport,
+} from '@/lib/domain/statusReport';
+import { useStatusStore } from '@/lib/stores/statusStore';
+import { useClock } from './useClock';
+
+/** Subscribes to the status of `feature` alone. */
+export function useFeatureStatus(feature: Feature): StatusReport {
+  return useStatusStore(useShallow(({ snapshot }) => getStatusReport(feature, snapshot)));
+}
+
+export function useStatusAge(report: StatusReport): StatusAge {
+  return useClock((nowMs) => getStatusAge(report, nowMs));
+}
+
+/** Returns the open ones of `features`, in order. Renders only when that list changes. */
+export function useOpenFeatures(features: readonly Feature[]): Feature[] {
+  return useStatusStore(
+    useShallow(({ snapshot }) =>
+      features.filter((feature) => getStatusReport(feature, snapshot).status === 'open'),
+    ),
+  );
+}

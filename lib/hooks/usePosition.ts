@@ -1,0 +1,27 @@
+import { useShallow } from 'zustand/react/shallow';
+import { type DistanceText, formatDistanceAndDirection } from '@/lib/domain/distanceText';
+import type { Coordinates } from '@/lib/domain/models';
+import { useLocationStore } from '@/lib/stores/locationStore';
+import { useSettingsStore } from '@/lib/stores/settingsStore';
+
+/** Returns the user's position, if known. Renders on every fix. */
+export function usePosition(): Coordinates | undefined {
+  return useLocationStore(({ position }) => position);
+}
+
+/**
+ * Describes the way to `target` from `origin`, which defaults to the user's position.
+ * Renders only when the text changes.
+ */
+export function useDistanceText(
+  target: Coordinates,
+  origin?: Coordinates,
+): DistanceText | undefined {
+  const units = useSettingsStore((settings) => settings.units);
+  return useLocationStore(
+    useShallow(({ position }) => {
+      const start = origin ?? position;
+      return start && formatDistanceAndDirection(start, target, units);
+    }),
+  );
+}

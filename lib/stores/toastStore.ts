@@ -1,0 +1,19 @@
+import { create } from 'zustand';
+
+export interface Toast {
+  message: string;
+  tone: 'success' | 'error';
+  /** Keeps the toast until the user dismisses it. */
+  isPersistent?: boolean;
+}
+
+export const useToastStore = create<{ toast?: Toast }>(() => ({}));
+
+/** Shows and announces `toast`, replacing the current one. */
+export function showToast(toast: Toast): void {
+  useToastStore.setState({ toast });
+}
+
+export function dismissToast(): void {
+  useToastStore.setState({ toast: undefined });
+}
