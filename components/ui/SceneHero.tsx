@@ -1,0 +1,51 @@
+import { Image } from 'expo-image';
+import { LinearGradient } from 'expo-linear-gradient';
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { OVERLAYS, SPACING } from '@/constants/theme';
+import { type DayPhase, getDayPhase } from '@/lib/domain/daylight';
+import { useClock } from '@/lib/hooks/useClock';
+import { Card } from './Card';
+
+const SCENES: Record<DayPhase, number> = {
+  dawn: require('@/assets/scenes/shore-dawn.webp'),
+  day: require('@/assets/scenes/shore-day.webp'),
+  dusk: require('@/assets/scenes/shore-dusk.webp'),
+  night: require('@/assets/scenes/shore-night.webp'),
+};
+
+/** The shore at the current time of day. The scrim spans the full width of `children`. */
+export function SceneHero({ children }: { children: ReactNode }): ReactNode {
+  const dayPhase = useClock(getDayPhase);
+  return (
+    <Card>
+      <View aria-hidden style={StyleSheet.absoluteFill}>
+        <Image
+          source={SCENES[dayPhase]}
+          contentPosition={{ top: '20%' }}
+          style={StyleSheet.absoluteFill}
+        />
+      </View>
+      <View style={styles.row}>
+        <View style={styles.text}>{children}</View>
+        <LinearGradient
+          colors={[OVERLAYS.scrim, OVERLAYS.scrimEdge]}
+          start={{ x: 0, y: 0 }}
+          end={{ x: 1, y: 0 }}
+          style={styles.fade}
+        />
+      </View>
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row' },
+  text: {
+    flexShrink: 1,
+    paddingVertical: SPACING.lg,
+    paddingLeft: SPACING.lg,
+    backgroundColor: OVERLAYS.scrim,
+  },
+  fade: { flexGrow: 1, minWidth: SPACING.lg, maxWidth: 120 },
+});
