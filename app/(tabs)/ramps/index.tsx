@@ -1,0 +1,1 @@
+export { RampsScreen as default } from '@/components/ramps/RampsScreen';

@@ -1,0 +1,1 @@
+export { InletParksScreen as default } from '@/components/inlets/InletParksScreen';

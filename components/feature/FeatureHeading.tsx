@@ -1,0 +1,27 @@
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+import { AppText } from '@/components/ui/AppText';
+import { FEATURE_TYPES } from '@/constants/featureTypes';
+import type { Feature } from '@/lib/domain/models';
+import { joinDisplayParts, joinLabelParts } from '@/lib/domain/text';
+import { useDistanceText } from '@/lib/hooks/usePosition';
+
+/** The feature's name, type, town and distance. */
+export function FeatureHeading({ feature }: { feature: Feature }): ReactNode {
+  const distance = useDistanceText(feature);
+  const typeLabel = FEATURE_TYPES[feature.type].label;
+  return (
+    <View>
+      <AppText role="heading" variant="title">
+        {feature.name}
+      </AppText>
+      <AppText
+        variant="secondary"
+        color="secondary"
+        aria-label={joinLabelParts(typeLabel, feature.town, distance?.spokenText)}
+      >
+        {joinDisplayParts(typeLabel, feature.town, distance?.text)}
+      </AppText>
+    </View>
+  );
+}

@@ -1,0 +1,40 @@
+import type { ReactNode } from 'react';
+import { Chip } from '@/components/ui/Chip';
+import { SegmentedControl } from '@/components/ui/SegmentedControl';
+import { WrappingRow } from '@/components/ui/WrappingRow';
+import { SORT_OPTIONS, type SortOrder } from '@/lib/domain/sortOrder';
+import { usePosition } from '@/lib/hooks/usePosition';
+
+export interface RampListOptions {
+  isOpenOnly: boolean;
+  sortOrder: SortOrder;
+}
+
+interface RampControlsProps {
+  options: RampListOptions;
+  onChange(options: RampListOptions): void;
+}
+
+/** The "Open only" filter and, when there is a position to measure from, the sort order. */
+export function RampControls({ options, onChange }: RampControlsProps): ReactNode {
+  const position = usePosition();
+  return (
+    <WrappingRow>
+      <Chip
+        role="checkbox"
+        title="Open only"
+        icon="checkCircleOutline"
+        isSelected={options.isOpenOnly}
+        onPress={() => onChange({ ...options, isOpenOnly: !options.isOpenOnly })}
+      />
+      {position && (
+        <SegmentedControl
+          label="Sort ramps"
+          options={SORT_OPTIONS}
+          value={options.sortOrder}
+          onChange={(sortOrder) => onChange({ ...options, sortOrder })}
+        />
+      )}
+    </WrappingRow>
+  );
+}

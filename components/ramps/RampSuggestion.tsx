@@ -1,0 +1,69 @@
+import type { ReactNode } from 'react';
+import { openFeature } from '@/components/navigation/openFeature';
+import { StaleBadge } from '@/components/status/StaleBadge';
+import { AppText } from '@/components/ui/AppText';
+import { Button } from '@/components/ui/Button';
+import { Card } from '@/components/ui/Card';
+import { IconText } from '@/components/ui/IconText';
+import { RowLayout } from '@/components/ui/RowLayout';
+import { Touchable } from '@/components/ui/Touchable';
+import type { Coordinates, Feature } from '@/lib/domain/models';
+import { isRestricted } from '@/lib/domain/statusReport';
+import { formatStatus, formatStatusWithAge } from '@/lib/domain/statusText';
+import { joinLabelParts } from '@/lib/domain/text';
+import { useDirections } from '@/lib/hooks/useDirections';
+import { useFeatureStatus, useStatusAge } from '@/lib/hooks/useFeatureStatus';
+import { usePollFreshness } from '@/lib/hooks/usePollFreshness';
+import { useDistanceText } from '@/lib/hooks/usePosition';
+
+interface RampSuggestionProps {
+  ramp: Feature;
+  /** The point from which the distance is measured. Defaults to the user's position. */
+  origin?: Coordinates;
+}
+
+/** Recommends an open `ramp`, with any restriction and one-tap directions. */
+export function RampSuggestion({ ramp, origin }: RampSuggestionProps): ReactNode {
+  const report = useFeatureStatus(ramp);
+  const age = useStatusAge(report);
+  const distance = useDistanceText(ramp, origin);
+  const openDirections = useDirections(ramp);
+  const caption = usePollFreshness().isLive ? 'Nearest open ramp' : 'Nearest at last update';
+  const label = joinLabelParts(
+    caption,
+    ramp.name,
+    formatStatusWithAge(ramp.type, report, age),
+    distance?.spokenText,
+  );
+
+  return (
+    <Card>
+      <RowLayout
+        trailing={
+          <Button
+            variant="primary"
+            icon="car"
+            title="Drive"
+            label={`Drive to ${ramp.name}`}
+            onPress={() => openDirections('driving')}
+          />
+        }
+      >
+        <Touchable label={label} onPress={() => openFeature(ramp.id)}>
+          <AppText variant="overline" color="accent">
+            {caption}
+          </AppText>
+          <AppText variant="rowTitle">{ramp.name}</AppText>
+          <AppText variant="secondary" color="secondary">
+            {distance?.text}
+            {origin && ' of this ramp'}
+          </AppText>
+          {isRestricted(report) && (
+            <IconText icon="alert" text={formatStatus(ramp.type, report)} color="open" />
+          )}
+          {age.isStale && <StaleBadge />}
+        </Touchable>
+      </RowLayout>
+    </Card>
+  );
+}
