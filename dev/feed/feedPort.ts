@@ -1,0 +1,1 @@
+export const DEFAULT_FEED_PORT = 8787;
