@@ -1,0 +1,2 @@
+/** The default time of every test and screenshot: Saturday 9:41 AM in the county. */
+export const TEST_INSTANT = '2027-01-09T14:41:00Z';
