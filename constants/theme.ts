@@ -53,6 +53,14 @@ export const OVERLAYS = {
   backdrop: '#00000099',
 } as const;
 
+/** The colours of the physical beach flags. */
+export const FLAG_COLORS = {
+  red: '#e0322b',
+  yellow: '#f5c400',
+  green: '#1f9d4d',
+  purple: '#9046cf',
+} as const;
+
 export const FLOATING_SHADOW = '0 2px 8px #00000040';
 
 interface TextVariantDefinition {
