@@ -15,6 +15,7 @@ import { MIN_TOUCH_SIZE, SPACING } from '@/constants/theme';
 import type { Feature } from '@/lib/domain/models';
 import { usePalette } from '@/lib/hooks/usePalette';
 import { FeaturePhoto } from './FeaturePhoto';
+import { ShareButton } from './ShareButton';
 
 interface DetailFrameProps {
   /** Absent in the loading, failure and not-found states, which have no photo. */
@@ -41,6 +42,7 @@ export function DetailFrame({ feature, children }: DetailFrameProps): ReactNode 
       <View style={[styles.bar, { paddingTop: insets.top + SPACING.sm }]}>
         <Animated.View style={[styles.barFill, { backgroundColor: palette.bar }, barStyle]} />
         <IconButton isFloating icon="chevronLeft" color="text" label="Back" onPress={router.back} />
+        {feature && <ShareButton feature={feature} />}
       </View>
       <Animated.ScrollView onScroll={handleScroll} contentContainerStyle={styles.scrollContent}>
         {feature ? (

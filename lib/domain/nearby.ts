@@ -5,7 +5,7 @@ import type { Coordinates, Feature } from './models';
 
 const NEAREST_PARK_COUNT = 3;
 
-function isParkWithParking(feature: Feature): boolean {
+export function isParkWithParking(feature: Feature): boolean {
   return (
     (feature.type === 'park' || feature.type === 'inletPark') && hasAmenity(feature, 'parking')
   );

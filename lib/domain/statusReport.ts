@@ -32,12 +32,16 @@ export function getStatusReport(
   return { status, reason: statusReason, updatedAt: statusUpdatedAt };
 }
 
-export function getStatusAge({ updatedAt }: StatusReport, nowMs: number): StatusAge {
+export function getStatusAge(
+  { updatedAt }: StatusReport,
+  nowMs: number,
+  formatTime: (instantMs: number, nowMs: number) => string = formatDayAndTime,
+): StatusAge {
   if (!updatedAt) return { isStale: false };
   const updatedMs = Date.parse(updatedAt);
   if (updatedMs > nowMs + MAX_CLOCK_SKEW_MS) return { isStale: true };
   return {
-    timeText: formatDayAndTime(updatedMs, nowMs),
+    timeText: formatTime(updatedMs, nowMs),
     isStale: nowMs - updatedMs > STALE_STATUS_AGE_MS,
   };
 }
