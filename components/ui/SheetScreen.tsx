@@ -2,15 +2,16 @@ import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { KeyboardAvoidingView, Platform, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { OVERLAYS, RADII, SPACING } from '@/constants/theme';
+import { MIN_TOUCH_SIZE, OVERLAYS, RADII, SPACING } from '@/constants/theme';
 import { useInitialFocus } from '@/lib/hooks/useInitialFocus';
+import { useIsLargeText } from '@/lib/hooks/useIsLargeText';
 import { usePalette } from '@/lib/hooks/usePalette';
 import { AppText } from './AppText';
 import { Touchable } from './Touchable';
 
 interface SheetScreenProps {
   title: string;
-  /** Text buttons at the ends of the title row. */
+  /** Text buttons at the ends of the title row. They stay in view while the content scrolls. */
   leading?: ReactNode;
   trailing?: ReactNode;
   children: ReactNode;
@@ -21,25 +22,35 @@ export function SheetScreen({ title, leading, trailing, children }: SheetScreenP
   const palette = usePalette();
   const insets = useSafeAreaInsets();
   const titleRef = useInitialFocus();
+  const isTitleBelowButtons = useIsLargeText() && Boolean(leading);
+  const surfaceStyle = { backgroundColor: palette.card };
 
+  const heading = (
+    <View ref={titleRef} accessible role="heading" style={!isTitleBelowButtons && styles.title}>
+      <AppText variant="header" align={leading && !isTitleBelowButtons ? 'center' : 'left'}>
+        {title}
+      </AppText>
+    </View>
+  );
+
+  // A form sheet sizes its scroll view only if that is the first or second native child.
   const content = (
-    <ScrollView
-      automaticallyAdjustKeyboardInsets
-      keyboardShouldPersistTaps="handled"
-      style={[Platform.OS !== 'ios' && styles.panel, { backgroundColor: palette.card }]}
-      contentContainerStyle={[styles.content, { paddingBottom: SPACING.lg + insets.bottom }]}
-    >
-      <View style={styles.header}>
+    <>
+      <View collapsable={false} style={[styles.header, surfaceStyle]}>
         {leading}
-        <View ref={titleRef} accessible role="heading" style={styles.title}>
-          <AppText variant="header" align={leading ? 'center' : 'left'}>
-            {title}
-          </AppText>
-        </View>
+        {!isTitleBelowButtons && heading}
         {trailing}
       </View>
-      {children}
-    </ScrollView>
+      <ScrollView
+        automaticallyAdjustKeyboardInsets
+        keyboardShouldPersistTaps="handled"
+        style={surfaceStyle}
+        contentContainerStyle={[styles.content, { paddingBottom: SPACING.lg + insets.bottom }]}
+      >
+        {isTitleBelowButtons && heading}
+        {children}
+      </ScrollView>
+    </>
   );
   if (Platform.OS === 'ios') return content;
 
@@ -52,7 +63,7 @@ export function SheetScreen({ title, leading, trailing, children }: SheetScreenP
       style={[styles.backdrop, { paddingTop: insets.top }]}
     >
       <Touchable label="Close" onPress={router.back} style={styles.dismissArea} />
-      {content}
+      <View style={styles.panel}>{content}</View>
     </KeyboardAvoidingView>
   );
 }
@@ -60,8 +71,21 @@ export function SheetScreen({ title, leading, trailing, children }: SheetScreenP
 const styles = StyleSheet.create({
   backdrop: { flex: 1, backgroundColor: OVERLAYS.backdrop },
   dismissArea: { flexGrow: 1 },
-  panel: { flexGrow: 0, borderTopLeftRadius: RADII.sheet, borderTopRightRadius: RADII.sheet },
-  content: { gap: SPACING.md, paddingHorizontal: SPACING.lg, paddingTop: SPACING.md },
-  header: { flexDirection: 'row', alignItems: 'center', gap: SPACING.md },
+  panel: {
+    flexShrink: 1,
+    overflow: 'hidden',
+    borderTopLeftRadius: RADII.sheet,
+    borderTopRightRadius: RADII.sheet,
+  },
+  header: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    gap: SPACING.md,
+    minHeight: MIN_TOUCH_SIZE + SPACING.md,
+    paddingHorizontal: SPACING.lg,
+    paddingTop: SPACING.md,
+  },
   title: { flex: 1 },
+  content: { gap: SPACING.md, paddingHorizontal: SPACING.lg, paddingTop: SPACING.xs },
 });
