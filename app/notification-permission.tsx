@@ -1,0 +1,1 @@
+export { NotificationPermissionSheet as default } from '@/components/settings/NotificationPermissionSheet';
