@@ -16,7 +16,7 @@ async function createChannel(): Promise<void> {
 function getPermissionState(
   response: Notifications.NotificationPermissionsStatus,
 ): PermissionState {
-  if (response.granted) return 'granted';
+  if (response.status === 'granted') return 'granted';
   // Android 13 reports `denied` before its first prompt, so `status` cannot tell the two apart.
   return response.canAskAgain ? 'undetermined' : 'denied';
 }
@@ -46,8 +46,8 @@ export function createNotificationService(): NotificationService {
 
     async requestPermission() {
       await createChannel();
-      const { granted } = await Notifications.requestPermissionsAsync();
-      return granted ? 'granted' : 'denied';
+      const { status } = await Notifications.requestPermissionsAsync();
+      return status === 'granted' ? 'granted' : 'denied';
     },
 
     async presentNotification(notification) {
