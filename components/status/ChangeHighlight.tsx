@@ -33,10 +33,7 @@ export function ChangeHighlight({ featureId, status }: ChangeHighlightProps): Re
   );
 
   return (
-    <Animated.View
-      testID={`highlight-${featureId}`}
-      style={[styles.overlay, { backgroundColor: palette[status] }, animatedStyle]}
-    />
+    <Animated.View style={[styles.overlay, { backgroundColor: palette[status] }, animatedStyle]} />
   );
 }
 

@@ -1,0 +1,20 @@
+import type { Feature, StatusItem } from '@/lib/domain/models';
+import { TEST_INSTANT } from './testInstant';
+
+export function buildFeature(overrides: Partial<Feature> = {}): Feature {
+  return {
+    id: 'ramp-1',
+    type: 'ramp',
+    name: 'Flagler Ave',
+    town: 'New Smyrna Beach',
+    lat: 29.03852,
+    lon: -80.89453,
+    amenities: [],
+    description: '',
+    ...overrides,
+  };
+}
+
+export function buildStatusItem(overrides: Partial<StatusItem> = {}): StatusItem {
+  return { featureId: 'ramp-1', status: 'open', updatedAt: TEST_INSTANT, ...overrides };
+}
