@@ -4,6 +4,7 @@ import { useEffect, useState } from 'react';
 import type { StatusItem } from '@/lib/domain/models';
 import { STATUSES_FEED_KEY } from '@/lib/feeds/feedQueries';
 import { hydrateQueryClient } from '@/lib/feeds/queryClient';
+import { hydrateFavourites } from '@/lib/stores/favouritesStore';
 import { hydrateSettings } from '@/lib/stores/settingsStore';
 import { hydrateStatuses } from '@/lib/stores/statusStore';
 
@@ -18,6 +19,7 @@ export function useHydration(queryClient: QueryClient): boolean {
 
   useEffect(() => {
     void Promise.allSettled([
+      hydrateFavourites(),
       hydrateSettings(),
       hydrateFeeds(queryClient),
       MaterialCommunityIcons.loadFont(),

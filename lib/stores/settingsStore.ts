@@ -3,8 +3,8 @@ import { z } from 'zod';
 import { create } from 'zustand';
 import { DEFAULT_TIDE_STATION_ID } from '@/constants/county';
 import type { Units } from '@/lib/domain/models';
-import { readDisposableJson, writeJson } from '@/lib/storage/jsonStorage';
 import { SETTINGS_KEY } from '@/lib/storage/storageKeys';
+import { readUserData, updateUserData, type UserDataFormat } from '@/lib/storage/userData';
 import { showToast } from './toastStore';
 
 const FORMAT_VERSION = 1;
@@ -23,24 +23,33 @@ const settingsSchema = z.object({
   weatherTown: z.string().optional().catch(undefined),
 });
 
-const storedSettingsSchema = z.object({
-  version: z.literal(FORMAT_VERSION),
-  settings: settingsSchema,
-});
+const envelopeSchema = z
+  .object({ version: z.unknown().optional(), settings: z.looseObject({}) })
+  .catch({ settings: {} });
 
 export type Settings = z.infer<typeof settingsSchema>;
 
+const SETTINGS_FORMAT: UserDataFormat<Settings> = {
+  key: SETTINGS_KEY,
+  parse(stored) {
+    const { version, settings } = envelopeSchema.parse(stored);
+    return { value: settingsSchema.parse(settings), isIntact: version === FORMAT_VERSION };
+  },
+  serialize: (settings) => ({ version: FORMAT_VERSION, settings }),
+};
+
 export const useSettingsStore = create<Settings>(() => settingsSchema.parse({}));
 
+/** Rejects when storage throws, which leaves the defaults in effect. */
 export async function hydrateSettings(): Promise<void> {
-  const stored = await readDisposableJson(SETTINGS_KEY, storedSettingsSchema);
-  if (stored) useSettingsStore.setState(stored.settings);
+  const { value } = await readUserData(SETTINGS_FORMAT);
+  useSettingsStore.setState(value);
 }
 
-/** Applies `changes` at once, and then stores them. */
+/** Applies `changes` at once, and then merges them into the stored settings. */
 export async function saveSettings(changes: Partial<Settings>): Promise<void> {
   useSettingsStore.setState(changes);
-  const settings = useSettingsStore.getState();
-  const isWritten = await writeJson(SETTINGS_KEY, { version: FORMAT_VERSION, settings });
-  if (!isWritten) showToast({ tone: 'error', message: 'That setting wasn’t saved. Try again.' });
+  await updateUserData(SETTINGS_FORMAT, (settings) => ({ ...settings, ...changes })).catch(() =>
+    showToast({ tone: 'error', message: 'That setting wasn’t saved. Try again.' }),
+  );
 }

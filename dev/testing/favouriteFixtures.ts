@@ -1,0 +1,32 @@
+import { type Favourite, getFeatureFields } from '@/lib/domain/favourites';
+import { TEST_INSTANT } from './testInstant';
+import { FIXTURE_FEATURES } from '../feed/countyState';
+
+export type FavouriteSeed = Pick<Favourite, 'featureId'> & Partial<Favourite>;
+
+export const FLAGLER = { featureId: 'NS-110' };
+export const SMYRNA_DUNES = { featureId: 'smyrna-dunes-park' };
+export const SUN_SPLASH = { featureId: 'sun-splash-park' };
+
+/** Builds one favourite for each seed, in order, from the fake county's features. */
+export function buildFavourites(seeds: readonly FavouriteSeed[]): Favourite[] {
+  return seeds.map((seed, order) => {
+    const feature = FIXTURE_FEATURES.find(({ id }) => id === seed.featureId);
+    if (!feature) throw new Error(`No fixture feature has the id ${seed.featureId}`);
+    return {
+      id: `00000000-0000-4000-8000-${String(order).padStart(12, '0')}`,
+      ...getFeatureFields(feature),
+      note: '',
+      alertOn: false,
+      order,
+      createdAt: TEST_INSTANT,
+      updatedAt: TEST_INSTANT,
+      ...seed,
+    };
+  });
+}
+
+/** Builds the value of the favourites' storage key. */
+export function buildStoredFavourites(seeds: readonly FavouriteSeed[]): unknown {
+  return { version: 1, favourites: buildFavourites(seeds) };
+}
