@@ -7,6 +7,7 @@ import { useInitialFocus } from '@/lib/hooks/useInitialFocus';
 import { useIsLargeText } from '@/lib/hooks/useIsLargeText';
 import { usePalette } from '@/lib/hooks/usePalette';
 import { AppText } from './AppText';
+import { SheetError } from './SheetError';
 import { Touchable } from './Touchable';
 
 interface SheetScreenProps {
@@ -14,11 +15,19 @@ interface SheetScreenProps {
   /** Text buttons at the ends of the title row. They stay in view while the content scrolls. */
   leading?: ReactNode;
   trailing?: ReactNode;
+  /** A failure, pinned below the title row. */
+  errorMessage?: string;
   children: ReactNode;
 }
 
 /** The content of a sheet route. iOS supplies a form sheet; elsewhere this draws the panel too. */
-export function SheetScreen({ title, leading, trailing, children }: SheetScreenProps): ReactNode {
+export function SheetScreen({
+  title,
+  leading,
+  trailing,
+  errorMessage,
+  children,
+}: SheetScreenProps): ReactNode {
   const palette = usePalette();
   const insets = useSafeAreaInsets();
   const titleRef = useInitialFocus();
@@ -37,9 +46,12 @@ export function SheetScreen({ title, leading, trailing, children }: SheetScreenP
   const content = (
     <>
       <View collapsable={false} style={[styles.header, surfaceStyle]}>
-        {leading}
-        {!isTitleBelowButtons && heading}
-        {trailing}
+        <View style={styles.titleRow}>
+          {leading}
+          {!isTitleBelowButtons && heading}
+          {trailing}
+        </View>
+        {errorMessage !== undefined && <SheetError message={errorMessage} />}
       </View>
       <ScrollView
         automaticallyAdjustKeyboardInsets
@@ -77,14 +89,13 @@ const styles = StyleSheet.create({
     borderTopLeftRadius: RADII.sheet,
     borderTopRightRadius: RADII.sheet,
   },
-  header: {
+  header: { paddingHorizontal: SPACING.lg, paddingTop: SPACING.md },
+  titleRow: {
     flexDirection: 'row',
     alignItems: 'center',
     justifyContent: 'space-between',
     gap: SPACING.md,
-    minHeight: MIN_TOUCH_SIZE + SPACING.md,
-    paddingHorizontal: SPACING.lg,
-    paddingTop: SPACING.md,
+    minHeight: MIN_TOUCH_SIZE,
   },
   title: { flex: 1 },
   content: { gap: SPACING.md, paddingHorizontal: SPACING.lg, paddingTop: SPACING.xs },

@@ -1,5 +1,5 @@
 import { type ReactNode, useEffect } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { TOAST_DURATION_MS } from '@/constants/intervals';
 import { FLOATING_SHADOW, SPACING } from '@/constants/theme';
@@ -10,9 +10,13 @@ import { AppText } from './AppText';
 import { Card } from './Card';
 import { Icon } from './Icon';
 import { IconButton } from './IconButton';
+import { TextButton } from './TextButton';
+import { WrappingRow } from './WrappingRow';
 
 /** Clears the tab bar, whose height native tabs do not expose. */
 const TAB_BAR_CLEARANCE = 72;
+
+const ACTION_TOAST_DURATION_MS = 2 * TOAST_DURATION_MS;
 
 const TONES = {
   success: { name: 'checkCircle', color: 'open' },
@@ -28,13 +32,15 @@ export function ToastHost(): ReactNode {
 
   useEffect(() => {
     if (!toast) return;
-    announceMessage(toast.message);
-    if (toast.isPersistent) return;
-    const timer = setTimeout(dismissToast, TOAST_DURATION_MS);
+    const { message, action, isPersistent } = toast;
+    announceMessage(action ? `${message} ${action.title} is available.` : message);
+    if (isPersistent) return;
+    const timer = setTimeout(dismissToast, action ? ACTION_TOAST_DURATION_MS : TOAST_DURATION_MS);
     return () => clearTimeout(timer);
   }, [toast, announceMessage]);
 
   if (!toast) return null;
+  const { action } = toast;
   return (
     <Card
       role="alert"
@@ -44,11 +50,21 @@ export function ToastHost(): ReactNode {
       ]}
     >
       <Icon {...TONES[toast.tone]} />
-      <View style={styles.message}>
-        <AppText selectable variant="banner" weight="500">
+      <WrappingRow style={styles.content}>
+        <AppText selectable variant="banner" weight="500" style={styles.message}>
           {toast.message}
         </AppText>
-      </View>
+        {action && (
+          <TextButton
+            title={action.title}
+            textVariant="banner"
+            onPress={() => {
+              dismissToast();
+              action.onPress();
+            }}
+          />
+        )}
+      </WrappingRow>
       <IconButton icon="close" color="secondary" label="Dismiss message" onPress={dismissToast} />
     </Card>
   );
@@ -64,5 +80,6 @@ const styles = StyleSheet.create({
     paddingLeft: SPACING.md,
     boxShadow: FLOATING_SHADOW,
   },
-  message: { flex: 1, paddingVertical: SPACING.md, paddingLeft: SPACING.sm },
+  content: { flex: 1, rowGap: 0, paddingLeft: SPACING.sm },
+  message: { paddingVertical: SPACING.md },
 });

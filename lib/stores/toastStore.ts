@@ -5,6 +5,8 @@ export interface Toast {
   tone: 'success' | 'error';
   /** Keeps the toast until the user dismisses it. */
   isPersistent?: boolean;
+  /** A button, such as Undo, that also dismisses the toast. */
+  action?: { title: string; onPress(): void };
 }
 
 export const useToastStore = create<{ toast?: Toast }>(() => ({}));
