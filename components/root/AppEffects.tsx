@@ -1,8 +1,10 @@
 import { hide as hideSplashScreen } from 'expo-splash-screen';
 import { useEffect } from 'react';
+import { useFavouriteSync } from '@/lib/hooks/useFavourites';
 import { useLocationSync } from '@/lib/hooks/useLocationSync';
 import { useNotificationPermissionSync } from '@/lib/hooks/useNotificationPermission';
 import { useNotificationTaps } from '@/lib/hooks/useNotificationTaps';
+import { useStatusAlerts } from '@/lib/hooks/useStatusAlerts';
 import { useStatusPoll } from '@/lib/hooks/useStatusFeed';
 
 /** Runs the work that belongs to no screen. It is a leaf, so its renders cost nothing. */
@@ -11,6 +13,8 @@ export function AppEffects(): null {
   useLocationSync();
   useNotificationPermissionSync();
   useNotificationTaps();
+  useStatusAlerts();
+  useFavouriteSync();
   useEffect(() => hideSplashScreen(), []);
   return null;
 }
