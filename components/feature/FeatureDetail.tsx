@@ -1,5 +1,7 @@
 import type { ReactNode } from 'react';
 import { OutsideHoursNotice } from '@/components/driving/OutsideHoursNotice';
+import { FavouriteNoteCard } from '@/components/saved/FavouriteNoteCard';
+import { SaveButton } from '@/components/saved/SaveButton';
 import { StatusSummary } from '@/components/status/StatusSummary';
 import { Button } from '@/components/ui/Button';
 import { ButtonRow } from '@/components/ui/ButtonRow';
@@ -27,7 +29,9 @@ export function FeatureDetail({ feature }: { feature: Feature }): ReactNode {
           onPress={() => openDirections('driving')}
         />
         <Button icon="walk" title="Walk" onPress={() => openDirections('walking')} />
+        <SaveButton feature={feature} />
       </ButtonRow>
+      <FavouriteNoteCard featureId={feature.id} />
       <FeatureSections feature={feature} />
     </>
   );

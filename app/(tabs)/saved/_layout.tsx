@@ -1,6 +1,12 @@
+import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { TabStack } from '@/components/navigation/TabStack';
+import { IconButton } from '@/components/ui/IconButton';
+
+function renderSettingsButton(): ReactNode {
+  return <IconButton icon="settings" label="Settings" onPress={() => router.push('/settings')} />;
+}
 
 export default function SavedStack(): ReactNode {
-  return <TabStack title="Saved" />;
+  return <TabStack title="Saved" headerRight={renderSettingsButton} />;
 }

@@ -1,3 +1,1 @@
-export default function EmptyRoute(): null {
-  return null;
-}
+export { SavedScreen as default } from '@/components/saved/SavedScreen';
