@@ -1,6 +1,13 @@
 import { router } from 'expo-router';
-import type { ReactNode } from 'react';
-import { KeyboardAvoidingView, Platform, ScrollView, StyleSheet, View } from 'react-native';
+import { type ReactNode, useEffect } from 'react';
+import {
+  Keyboard,
+  KeyboardAvoidingView,
+  Platform,
+  ScrollView,
+  StyleSheet,
+  View,
+} from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { MIN_TOUCH_SIZE, OVERLAYS, RADII, SPACING } from '@/constants/theme';
 import { useInitialFocus } from '@/lib/hooks/useInitialFocus';
@@ -33,6 +40,9 @@ export function SheetScreen({
   const titleRef = useInitialFocus();
   const isTitleBelowButtons = useIsLargeText() && Boolean(leading);
   const surfaceStyle = { backgroundColor: palette.card };
+
+  // A keyboard that the previous screen opened would cover the sheet.
+  useEffect(() => Keyboard.dismiss(), []);
 
   const heading = (
     <View ref={titleRef} accessible role="heading" style={!isTitleBelowButtons && styles.title}>
