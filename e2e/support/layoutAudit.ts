@@ -72,7 +72,7 @@ export function findLayoutProblems() {
     const { x, y, width, height } = control.getBoundingClientRect();
     const topElement = document
       .elementsFromPoint(x + width / 2, y + height / 2)
-      .find((element) => !element.closest(TOAST_SELECTOR));
+      .find((element) => control.contains(element) || !element.closest(TOAST_SELECTOR));
     return control.contains(topElement ?? null);
   }
 
