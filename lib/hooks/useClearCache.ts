@@ -3,18 +3,8 @@ import { type QueryClient, useQueryClient } from '@tanstack/react-query';
 import { Image } from 'expo-image';
 import { listCacheKeys } from '@/lib/feeds/feedCache';
 import { LOG_KEY } from '@/lib/storage/storageKeys';
-import { useStatusStore } from '@/lib/stores/statusStore';
+import { clearStatusItems } from '@/lib/stores/statusStore';
 import { showToast } from '@/lib/stores/toastStore';
-
-/**
- * Makes every status unknown until the next poll. The snapshot itself stays: without one the
- * feature feed's older statuses would apply, and the next poll could find no change to alert on.
- */
-function clearStatusItems(): void {
-  useStatusStore.setState(({ snapshot }) => ({
-    snapshot: snapshot && { ...snapshot, itemsById: new Map() },
-  }));
-}
 
 async function clearCache(queryClient: QueryClient): Promise<void> {
   await AsyncStorage.multiRemove([...(await listCacheKeys()), LOG_KEY]);

@@ -43,6 +43,16 @@ export function applyStatusPoll(items: readonly StatusItem[]): void {
   if (snapshot !== previous.snapshot) void writeJson(LAST_STATUS_KEY, [...snapshot.lastStatusById]);
 }
 
+/**
+ * Makes every status unknown until the next poll. The snapshot itself stays: without one the
+ * feature feed's older statuses would apply, and the next poll could find no change to alert on.
+ */
+export function clearStatusItems(): void {
+  useStatusStore.setState(({ snapshot }) => ({
+    snapshot: snapshot && { ...snapshot, itemsById: new Map() },
+  }));
+}
+
 /** Calls `listener` after each poll that has changes. Returns the unsubscribe function. */
 export function subscribeToStatusChanges(listener: (poll: StatusPoll) => void): () => void {
   return useStatusStore.subscribe(({ latestPoll }, previous) => {
