@@ -1,4 +1,5 @@
 import type { ReactNode } from 'react';
+import { BestTimesCard } from '@/components/driving/BestTimesCard';
 import { SafetyRow } from '@/components/safety/SafetyRow';
 import { Card } from '@/components/ui/Card';
 import type { Feature } from '@/lib/domain/models';
@@ -12,6 +13,7 @@ export function FeatureSections({ feature }: { feature: Feature }): ReactNode {
   return (
     <>
       {feature.type === 'ramp' && <AlternativeRamp ramp={feature} />}
+      {feature.type === 'ramp' && <BestTimesCard ramp={feature} />}
       <AboutSection feature={feature} />
       {feature.type === 'lifeguard' && (
         <Card>

@@ -1,10 +1,14 @@
 import { type ReactNode, useMemo } from 'react';
 import { View } from 'react-native';
+import { openCamera } from '@/components/navigation/openCamera';
+import { ListRow } from '@/components/ui/ListRow';
 import { RowGroup } from '@/components/ui/RowGroup';
 import { SectionCaption } from '@/components/ui/SectionCaption';
 import { FEATURE_TYPES } from '@/constants/featureTypes';
 import type { Feature } from '@/lib/domain/models';
-import { findNearbyFeatures, isParkWithParking } from '@/lib/domain/nearby';
+import { findNearbyFeatures, findTownCamera, isParkWithParking } from '@/lib/domain/nearby';
+import { joinDisplayParts } from '@/lib/domain/text';
+import { useCameraFeed } from '@/lib/hooks/useCameraFeed';
 import { useFeatures } from '@/lib/hooks/useFeatures';
 import { FeatureLinkRow } from './FeatureLinkRow';
 
@@ -19,7 +23,8 @@ export function NearbySection({ feature }: { feature: Feature }): ReactNode {
     () => findNearbyFeatures(features ?? [], feature),
     [features, feature],
   );
-  if (nearbyFeatures.length === 0) return null;
+  const camera = findTownCamera(useCameraFeed().data ?? [], feature.town);
+  if (nearbyFeatures.length === 0 && !camera) return null;
 
   return (
     <View>
@@ -33,6 +38,14 @@ export function NearbySection({ feature }: { feature: Feature }): ReactNode {
             origin={feature}
           />
         ))}
+        {camera && (
+          <ListRow
+            icon="camera"
+            title={`${camera.name} camera`}
+            subtitle={joinDisplayParts(camera.town, camera.online ? 'Online' : 'Offline')}
+            onPress={() => openCamera(camera.id)}
+          />
+        )}
       </RowGroup>
     </View>
   );

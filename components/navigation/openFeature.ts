@@ -1,5 +1,6 @@
 import { router } from 'expo-router';
+import { getFeaturePath } from '@/lib/domain/featurePath';
 
 export function openFeature(featureId: string): void {
-  router.push({ pathname: '/feature/[id]', params: { id: featureId } });
+  router.push(getFeaturePath(featureId));
 }

@@ -4,6 +4,7 @@ import { useFavouriteSync } from '@/lib/hooks/useFavourites';
 import { useLocationSync } from '@/lib/hooks/useLocationSync';
 import { useNotificationPermissionSync } from '@/lib/hooks/useNotificationPermission';
 import { useNotificationTaps } from '@/lib/hooks/useNotificationTaps';
+import { useReminderSync } from '@/lib/hooks/useReminders';
 import { useStatusAlerts } from '@/lib/hooks/useStatusAlerts';
 import { useStatusPoll } from '@/lib/hooks/useStatusFeed';
 
@@ -14,6 +15,7 @@ export function AppEffects(): null {
   useNotificationPermissionSync();
   useNotificationTaps();
   useStatusAlerts();
+  useReminderSync();
   useFavouriteSync();
   useEffect(() => hideSplashScreen(), []);
   return null;

@@ -20,7 +20,10 @@ interface AlertSwitchProps {
 }
 
 const ROW_TEXTS = {
-  global: { title: 'Status alerts', subtitle: 'For saved places, while Shoreway is open' },
+  global: {
+    title: 'Status alerts',
+    subtitle: 'For saved places, while Shoreway is open. Off also cancels reminders.',
+  },
   favourite: { title: 'Status alert', subtitle: 'Works while Shoreway is open' },
 };
 

@@ -2,6 +2,7 @@ import Constants from 'expo-constants';
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
+import { SafetyRow } from '@/components/safety/SafetyRow';
 import { AppText } from '@/components/ui/AppText';
 import { ListRow } from '@/components/ui/ListRow';
 import { RowGroup } from '@/components/ui/RowGroup';
@@ -31,12 +32,7 @@ export function SettingsScreen(): ReactNode {
       <View>
         <SectionCaption title="About" />
         <RowGroup>
-          <ListRow
-            icon="flag"
-            title="Beach safety"
-            subtitle="Flags, rip currents, driving"
-            onPress={() => router.push('/safety')}
-          />
+          <SafetyRow />
           <ListRow
             icon="shield"
             title="Privacy and data"

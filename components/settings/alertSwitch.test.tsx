@@ -6,7 +6,7 @@ import { launchEditor, launchSaved } from '@/dev/testing/savedHelpers';
 import { readStoredFavourites, seedSettings } from '@/dev/testing/storageHelpers';
 import { createTestDevice } from '@/dev/testing/testDevice';
 
-const SWITCH_NAME = /^Status alerts?, .*while Shoreway is open$/;
+const SWITCH_NAME = /^Status alerts?, .*while Shoreway is open/;
 const ALERT_FAVOURITE = { ...FLAGLER, alertOn: true };
 
 const getSwitch = () => screen.getByRole('switch', { name: SWITCH_NAME });

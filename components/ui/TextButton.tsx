@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
-import type { TextVariant } from '@/constants/theme';
+import { StyleSheet } from 'react-native';
+import { SPACING, type TextVariant } from '@/constants/theme';
 import { AppText } from './AppText';
 import { Touchable, type TouchableProps } from './Touchable';
 
@@ -15,13 +16,18 @@ export function TextButton({
   title,
   label = title,
   textVariant = 'body',
+  style,
   ...touchableProps
 }: TextButtonProps): ReactNode {
   return (
-    <Touchable label={label} {...touchableProps}>
+    <Touchable label={label} style={[styles.button, style]} {...touchableProps}>
       <AppText variant={textVariant} color="accent" weight="500">
         {title}
       </AppText>
     </Touchable>
   );
 }
+
+const styles = StyleSheet.create({
+  button: { paddingVertical: SPACING.sm },
+});

@@ -12,18 +12,48 @@ function createFeatureState(name: string, featureId: string, expectedText: RegEx
 }
 
 defineScreenStates('feature', [
-  createFeatureState('open-ramp', 'NS-110', /^Updated/),
-  createFeatureState('closed-ramp', 'NS-106', /^Updated/),
-  createFeatureState('outside-hours', 'NS-118', /^Updated/, '2027-01-10T02:00:00Z'),
+  createFeatureState('closed-ramp', 'NS-106', /^From predicted/),
+  createFeatureState('outside-hours', 'NS-118', /^From predicted/, '2027-01-10T02:00:00Z'),
   createFeatureState('park', 'mary-mcleod-bethune-beach-park', /Status unknown/),
   createFeatureState('lifeguard', 'flagler-station', /^Updated/),
   createFeatureState('not-found', 'unknown-id', /Place not found/),
+  {
+    name: 'reminder-set',
+    async open(app, page) {
+      await app.open('/feature/NS-110');
+      await page
+        .getByRole('checkbox', { name: /^Remind me/ })
+        .last()
+        .click();
+      await page.getByText(/^Reminder set/).waitFor();
+    },
+  },
+  {
+    name: 'alerts-off-no-tides',
+    async open(app, page) {
+      app.initialSettings.alertsOn = false;
+      app.feed.faults.set('tides', 'refusing');
+      await app.open('/feature/NS-110');
+      await page.getByText('Couldn’t load tides').waitFor();
+      await app.dismissToast();
+    },
+  },
   {
     name: 'no-maps-app',
     async open(app, page) {
       await app.open('/feature/lighthouse-point-park', { mapsApp: 'missing' });
       await page.getByRole('button', { name: 'Drive', exact: true }).click();
       await page.getByRole('alert').waitFor();
+    },
+  },
+]);
+
+defineScreenStates('safety', [
+  {
+    name: 'content',
+    async open(app, page) {
+      await app.open('/safety');
+      await page.getByText('Rip currents').waitFor();
     },
   },
 ]);

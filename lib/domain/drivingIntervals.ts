@@ -17,6 +17,8 @@ export interface DrivingDay {
 
 type TideSegment = [TideSample, TideSample];
 
+export const DRIVING_ADVICE_CAVEAT = 'From predicted low tides. Signs and staff decide.';
+
 const ROUNDING_STEP_MS = 5 * MINUTE_MS;
 const MIN_INTERVAL_MS = 30 * MINUTE_MS;
 const MAX_DAY_COUNT = 7;

@@ -1,7 +1,7 @@
 import { hasAmenity } from './amenities';
 import { groupItems } from './collections';
 import { sortByDistance, sortNorthToSouth } from './geometry';
-import type { Coordinates, Feature } from './models';
+import type { Camera, Coordinates, Feature } from './models';
 
 const NEAREST_PARK_COUNT = 3;
 
@@ -21,6 +21,12 @@ const NEARBY_CATEGORIES: ((feature: Feature) => boolean)[] = [
 export function findNearbyFeatures(features: readonly Feature[], origin: Feature): Feature[] {
   const candidates = sortByDistance(features, origin).filter(({ id }) => id !== origin.id);
   return NEARBY_CATEGORIES.flatMap((isInCategory) => candidates.find(isInCategory) ?? []);
+}
+
+/** Returns a camera in `town`, preferring one that is online. */
+export function findTownCamera(cameras: readonly Camera[], town: string): Camera | undefined {
+  const townCameras = cameras.filter((camera) => camera.town === town);
+  return townCameras.find(({ online }) => online) ?? townCameras[0];
 }
 
 /** Returns the nearest parks with parking or, with no `position`, one in each town. */

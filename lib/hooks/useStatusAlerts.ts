@@ -1,3 +1,4 @@
+import { getFeaturePath } from '@/lib/domain/featurePath';
 import { type FeatureChange, formatChangeSummary, formatStatus } from '@/lib/domain/statusText';
 import type { LocalNotification } from '@/lib/services/services';
 import { appendToLog } from '@/lib/storage/localLog';
@@ -14,7 +15,7 @@ function buildAlert(changes: readonly FeatureChange[]): LocalNotification {
     return {
       title: feature.name,
       body: `Now ${formatStatus(feature.type, report)}`,
-      path: `/feature/${encodeURIComponent(feature.id)}`,
+      path: getFeaturePath(feature.id),
     };
   }
   return {
