@@ -9,7 +9,7 @@ export const FEED_MAX_AGE_MS = {
   statuses: MINUTE_MS,
   tides: 6 * HOUR_MS,
   weather: HOUR_MS,
-  cameras: 5 * MINUTE_MS,
+  cameras: MINUTE_MS,
 } as const;
 
 export const FEED_TIMEOUT_MS = 10 * SECOND_MS;
@@ -19,3 +19,10 @@ export const STALE_STATUS_AGE_MS = 2 * HOUR_MS;
 export const MAX_CLOCK_SKEW_MS = 10 * MINUTE_MS;
 export const LOCATION_FIX_TIMEOUT_MS = 10 * SECOND_MS;
 export const TOAST_DURATION_MS = 6 * SECOND_MS;
+
+/** The age past which a camera list and its snapshots no longer describe the present. */
+export const STALE_CAMERA_LIST_AGE_MS = 5 * MINUTE_MS;
+/** The time without playback progress after which a stream is buffering, not live. */
+export const STREAM_STALL_THRESHOLD_MS = 1.5 * SECOND_MS;
+/** The time without playback progress after which a stream is unavailable. */
+export const STREAM_TIMEOUT_MS = 10 * SECOND_MS;

@@ -1,3 +1,1 @@
-export default function EmptyRoute(): null {
-  return null;
-}
+export { CameraGridScreen as default } from '@/components/cameras/CameraGridScreen';
