@@ -22,7 +22,13 @@ const SHEET_OPTIONS = Platform.select<NativeStackNavigationOptions>({
 const OPTIONS_BY_ROUTE: Record<string, NativeStackNavigationOptions> = {
   '(tabs)': { headerShown: false },
   'feature/[id]': { headerShown: false },
-  'camera/[id]': { headerShown: false, presentation: 'fullScreenModal', orientation: 'all' },
+  'camera/[id]': {
+    headerShown: false,
+    presentation: 'fullScreenModal',
+    // Unlike `all`, this honours Android's rotation lock.
+    orientation: 'default',
+    autoHideHomeIndicator: true,
+  },
   'favourite/[id]': SHEET_OPTIONS,
   'notification-permission': SHEET_OPTIONS,
   'tide-station': SHEET_OPTIONS,

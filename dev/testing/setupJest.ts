@@ -16,6 +16,7 @@ jest.mock('expo-localization', () => ({
   getLocales: jest.fn(() => [{ measurementSystem: 'us' }]),
 }));
 
+jest.mock('expo-video', () => require('./fakeExpoVideo'));
 jest.mock('expo-crypto', () => ({ randomUUID: require('node:crypto').randomUUID }));
 
 // The stores are real; this only registers them for `resetStores`.
