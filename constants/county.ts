@@ -4,7 +4,7 @@ export const COUNTY_TIME_ZONE = 'America/New_York';
 /** Shown beside times when the device is in another time zone. */
 export const COUNTY_TIME_ZONE_LABEL = 'Eastern time';
 
-/** The midpoint of the coast: the map's default centre and the point for sunrise and sunset. */
+/** The midpoint of the coast: the point for sunrise and sunset. */
 export const COUNTY_CENTER = { lat: 29.17, lon: -80.97 } as const;
 
 /** A feature or tide station outside these bounds fails validation. */
