@@ -1,7 +1,9 @@
-import { createContext } from 'react';
+import { type ComponentType, createContext } from 'react';
 import type { View } from 'react-native';
 import type { ColorScheme } from '@/constants/theme';
+import type { MapCamera } from '@/lib/domain/mapCamera';
 import type { TravelMode } from '@/lib/domain/mapLinks';
+import type { MapSite } from '@/lib/domain/mapSites';
 import type { Coordinates } from '@/lib/domain/models';
 import type { CountyFeedClient } from '@/lib/feeds/countyFeedClient';
 
@@ -41,12 +43,28 @@ export interface NetworkService {
   watchConnection(listener: (isConnected: boolean) => void): Unsubscribe;
 }
 
+export interface MapCanvasProps {
+  /** A new array rebuilds the cluster index, as does a new `onFeaturePress`. */
+  sites: readonly MapSite[];
+  /** The map moves to each value that did not come from `onCameraChange`. */
+  camera: MapCamera;
+  /** The heights that controls cover. `camera` is centred in the area between them. */
+  topInset: number;
+  bottomInset: number;
+  onCameraChange(camera: MapCamera): void;
+  onFeaturePress(featureId: string): void;
+  onClusterPress(sites: MapSite[]): void;
+  onBackgroundPress(): void;
+}
+
 /** Everything outside the app. Each entry point supplies its own implementations. */
 export interface Services {
   feedClient: CountyFeedClient;
   locationService: LocationService;
   notificationService: NotificationService;
   networkService: NetworkService;
+  /** Fills its parent. Undefined in a build that cannot show a map. */
+  MapCanvas?: ComponentType<MapCanvasProps>;
   /** Rejects when no maps app opens. */
   openDirections(lat: number, lon: number, mode: TravelMode): Promise<void>;
   openSystemSettings(): Promise<void>;

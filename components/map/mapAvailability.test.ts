@@ -1,0 +1,17 @@
+import Constants from 'expo-constants';
+import { createDeviceServices } from '@/deviceServices';
+import { MapCanvas } from './MapCanvas';
+
+jest.mock('react-native-maps/src/specs/NativeAirMapsModule', () => ({}));
+jest.mock('expo-constants', () => ({ expoConfig: {} }));
+jest.mock('@/lib/services/notificationService', () => ({ createNotificationService: jest.fn() }));
+
+test('an Android build with a map key has the map', () => {
+  Constants.expoConfig.extra = { hasAndroidMapKey: true };
+  expect(createDeviceServices('https://feeds.example.org').MapCanvas).toBe(MapCanvas);
+});
+
+test('an Android build with no map key has no map', () => {
+  Constants.expoConfig.extra = { hasAndroidMapKey: false };
+  expect(createDeviceServices('https://feeds.example.org').MapCanvas).toBeUndefined();
+});
