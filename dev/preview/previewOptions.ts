@@ -8,6 +8,7 @@ const previewOptionsSchema = z.object({
   notifications: z.enum(['granted', 'denied', 'undetermined']).default('granted'),
   network: z.enum(['online', 'offline']).default('online'),
   mapsApp: z.enum(['installed', 'missing']).default('installed'),
+  mapKey: z.enum(['present', 'missing']).default('present'),
   fontScale: z.coerce.number().min(0.5).max(4).default(1),
   feedPort: z.coerce.number().int().default(DEFAULT_FEED_PORT),
 });

@@ -2,6 +2,7 @@ import { buildGoogleDirectionsUrl } from '@/lib/domain/mapLinks';
 import { createHttpFeedClient } from '@/lib/feeds/httpFeedClient';
 import type { Services } from '@/lib/services/services';
 import { simulateFontScale } from './fontScale';
+import { PreviewMapCanvas } from './map/PreviewMapCanvas';
 import { readPreviewOptions } from './previewOptions';
 import { createAnnouncer, focusView } from './screenReader';
 import { showSystemBanner } from './systemBanner';
@@ -31,6 +32,7 @@ export function createPreviewServices(): Services {
     locationService: new FakeLocationService(options.location),
     notificationService,
     networkService,
+    MapCanvas: options.mapKey === 'present' ? PreviewMapCanvas : undefined,
     openDirections: async (lat, lon, mode) => {
       await directions.openDirections(lat, lon, mode);
       window.open(buildGoogleDirectionsUrl({ lat, lon }, mode), '_blank', 'noopener');
