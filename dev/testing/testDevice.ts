@@ -40,6 +40,8 @@ export function createTestDevice(options: TestDeviceOptions = {}): TestDevice {
     locationService: location,
     networkService: network,
     notificationService: notifications,
+    // The Map tab mounts under every screen. Tests of the map use `launchMap` for the real canvas.
+    MapCanvas: () => null,
     openDirections: directions.openDirections,
     announceMessage: (message) => announcements.push(message),
     openSystemSettings: jest.fn(async () => {}),

@@ -1,3 +1,1 @@
-export default function EmptyRoute(): null {
-  return null;
-}
+export { MapTabScreen as default } from '@/components/map/MapTabScreen';
