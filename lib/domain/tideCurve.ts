@@ -1,6 +1,6 @@
 import { HOUR_MS, MINUTE_MS } from '@/constants/intervals';
 import { getAdjacentPairs } from './collections';
-import type { TideExtreme, TideFeed, TidePoint } from './models';
+import type { TideExtreme, TideFeed, TidePoint, TimeInterval } from './models';
 
 export interface TideSample {
   timeMs: number;
@@ -18,7 +18,7 @@ const INTERPOLATION_STEP_MS = 15 * MINUTE_MS;
 const MAX_SAMPLE_SPACING_MS = 2 * HOUR_MS;
 const MAX_EXTREME_SPACING_MS = 15 * HOUR_MS;
 
-function createSample({ time, heightFt }: TidePoint): TideSample {
+export function createSample({ time, heightFt }: TidePoint): TideSample {
   return { timeMs: Date.parse(time), heightFt };
 }
 
@@ -55,4 +55,19 @@ export function buildTideCurve({ points, extremes }: Omit<TideFeed, 'stations'>)
 /** True when adjacent samples are too far apart for linear interpolation. */
 export function isTideGap(first: TideSample, second: TideSample): boolean {
   return second.timeMs - first.timeMs > MAX_SAMPLE_SPACING_MS;
+}
+
+/** Returns the gap-free runs of `samples` that cover `interval`. Each has at least 2 samples. */
+export function sliceTideCurve(
+  samples: readonly TideSample[],
+  { startMs, endMs }: TimeInterval,
+): TideSample[][] {
+  const segments: TideSample[][] = [];
+  for (const [first, second] of getAdjacentPairs(samples)) {
+    if (second.timeMs <= startMs || first.timeMs >= endMs || isTideGap(first, second)) continue;
+    const segment = segments.at(-1);
+    if (segment?.at(-1) === first) segment.push(second);
+    else segments.push([first, second]);
+  }
+  return segments;
 }
