@@ -1,5 +1,6 @@
+import { COUNTY_CENTER } from '@/constants/county';
 import { groupItems } from './collections';
-import { sortNorthToSouth } from './geometry';
+import { sortByDistance, sortNorthToSouth } from './geometry';
 import type { Coordinates, Feature } from './models';
 
 export interface Town extends Coordinates {
@@ -14,4 +15,12 @@ export function listTowns(features: readonly Feature[]): Town[] {
     return { name, lat, lon };
   });
   return sortNorthToSouth(towns);
+}
+
+/** Returns the town named `savedName`, or else the one nearest the county's centre. */
+export function selectTown(
+  towns: readonly Town[],
+  savedName: string | undefined,
+): Town | undefined {
+  return towns.find(({ name }) => name === savedName) ?? sortByDistance(towns, COUNTY_CENTER)[0];
 }
