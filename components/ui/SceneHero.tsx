@@ -14,8 +14,16 @@ const SCENES: Record<DayPhase, number> = {
   night: require('@/assets/scenes/shore-night.webp'),
 };
 
+interface SceneHeroProps {
+  /** Greys the illustration, so that it agrees with a rainy or overcast forecast. */
+  isOvercast?: boolean;
+  /** Sits below `children`, directly on the illustration, so it supplies its own scrim. */
+  footer?: ReactNode;
+  children: ReactNode;
+}
+
 /** The shore at the current time of day. The scrim spans the full width of `children`. */
-export function SceneHero({ children }: { children: ReactNode }): ReactNode {
+export function SceneHero({ isOvercast = false, footer, children }: SceneHeroProps): ReactNode {
   const dayPhase = useClock(getDayPhase);
   return (
     <Card>
@@ -25,6 +33,14 @@ export function SceneHero({ children }: { children: ReactNode }): ReactNode {
           contentPosition={{ top: '20%' }}
           style={StyleSheet.absoluteFill}
         />
+        {isOvercast && (
+          <LinearGradient
+            testID="overcast-overlay"
+            colors={[OVERLAYS.overcast, OVERLAYS.scrimEdge]}
+            locations={[0.3, 0.8]}
+            style={[styles.overcast, dayPhase === 'night' && styles.nightOvercast]}
+          />
+        )}
       </View>
       <View style={styles.row}>
         <View style={styles.text}>{children}</View>
@@ -35,11 +51,15 @@ export function SceneHero({ children }: { children: ReactNode }): ReactNode {
           style={styles.fade}
         />
       </View>
+      {footer && <View style={styles.footer}>{footer}</View>}
     </Card>
   );
 }
 
 const styles = StyleSheet.create({
+  overcast: { flex: 1, backgroundColor: OVERLAYS.overcast },
+  nightOvercast: { opacity: 0.5 },
+  footer: { padding: SPACING.md },
   row: { flexDirection: 'row' },
   text: {
     flexShrink: 1,

@@ -1,3 +1,1 @@
-export default function EmptyRoute(): null {
-  return null;
-}
+export { TidesScreen as default } from '@/components/tides/TidesScreen';

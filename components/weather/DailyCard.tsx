@@ -1,0 +1,35 @@
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+import { Card } from '@/components/ui/Card';
+import { CardHeader } from '@/components/ui/CardHeader';
+import type { CountyDate } from '@/lib/domain/countyTime';
+import { type ForecastDay, getTemperatureScale } from '@/lib/domain/forecastDays';
+import { formatQuantity } from '@/lib/domain/text';
+import { usePalette } from '@/lib/hooks/usePalette';
+import { DayRow } from './DayRow';
+
+interface DailyCardProps {
+  days: readonly ForecastDay[];
+  today: CountyDate;
+}
+
+/** The week, with each day's temperatures on one shared scale. */
+export function DailyCard({ days, today }: DailyCardProps): ReactNode {
+  const palette = usePalette();
+  if (days.length === 0) return null;
+
+  const scale = getTemperatureScale(days);
+  return (
+    <Card>
+      <CardHeader icon="calendar" title={formatQuantity(days.length, 'day')} />
+      {days.map((day, index) => (
+        <View
+          key={day.date}
+          style={index > 0 && { borderTopWidth: 1, borderColor: palette.border }}
+        >
+          <DayRow day={day} isToday={day.date === today} scale={scale} />
+        </View>
+      ))}
+    </Card>
+  );
+}
