@@ -2,6 +2,7 @@ import { type ReactElement, type ReactNode, useMemo, useState } from 'react';
 import { FlatList, type ListRenderItemInfo, StyleSheet, View } from 'react-native';
 import { PollCaption } from '@/components/status/PollCaption';
 import { StatusRow } from '@/components/status/StatusRow';
+import { ConditionTiles } from '@/components/tides/ConditionTiles';
 import { AppText } from '@/components/ui/AppText';
 import { CardSegment } from '@/components/ui/CardSegment';
 import { EmptyState } from '@/components/ui/EmptyState';
@@ -54,6 +55,7 @@ export function RampList({ ramps }: { ramps: readonly Feature[] }): ReactNode {
       ListHeaderComponent={
         <View style={styles.header}>
           <RampsHero ramps={ramps} />
+          <ConditionTiles />
           <RampAdvice ramps={ramps} />
           <RampControls options={options} onChange={setOptions} />
           <PollCaption title={formatQuantity(items.length, 'ramp')} />
