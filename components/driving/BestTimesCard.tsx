@@ -8,20 +8,20 @@ import { Placeholder } from '@/components/ui/Placeholder';
 import { SPACING } from '@/constants/theme';
 import { DRIVING_ADVICE_CAVEAT } from '@/lib/domain/drivingIntervals';
 import type { Feature } from '@/lib/domain/models';
-import { useDrivingTides } from '@/lib/hooks/useDrivingTides';
+import { useBeachTides } from '@/lib/hooks/useBeachTides';
 import { ReminderList } from './ReminderList';
 import { UpcomingIntervals } from './UpcomingIntervals';
 
 /** The next low-water driving intervals, each with a reminder that opens `ramp`. */
 export function BestTimesCard({ ramp }: { ramp: Feature }): ReactNode {
-  const { data: samples, hasFailed } = useDrivingTides();
+  const { data: tides, hasFailed } = useBeachTides();
   return (
     <Card>
       <CardHeader icon="waves" title="Best times to drive" />
       <View style={styles.body}>
-        {samples ? (
+        {tides ? (
           <>
-            <UpcomingIntervals ramp={ramp} samples={samples} />
+            <UpcomingIntervals ramp={ramp} samples={tides.samples} />
             <AppText variant="caption" weight="400" color="secondary">
               {DRIVING_ADVICE_CAVEAT}
             </AppText>

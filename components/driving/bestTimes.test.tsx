@@ -23,18 +23,40 @@ describe('best times', () => {
     expect(labels).toEqual(['Today 12:25 – 5:30 PM', 'Sun 12:55 – 5:40 PM', 'Mon 1:25 – 5:45 PM']);
   });
 
+  test('each day of the 7-day list gives its own', async () => {
+    await launchApp('/tides');
+    expect(screen.getAllByText(/^Best to drive: /)).toHaveLength(7);
+    expect(
+      screen.getByRole('button', { name: /^Sunday.*Best to drive: 12:55 – 5:40 PM$/ }),
+    ).toBeOnTheScreen();
+  });
+
+  test('a day of high water says that it has none', async () => {
+    const device = createTestDevice();
+    const tides = await device.services.feedClient.getTides('8721120');
+    const points = tides.points.map((point) => ({ ...point, heightFt: point.heightFt + 3 }));
+    device.feed.bodyOverrides.set('tides', { ...tides, points });
+    await launchApp('/tides', device);
+    expect(
+      screen.getByRole('button', { name: /^Sunday.*no low tide in driving hours$/ }),
+    ).toBeOnTheScreen();
+  });
+
   test('a park shows none', async () => {
     await launchApp('/feature/sun-splash-park');
     expect(screen.queryByRole('heading', { name: 'Best times to drive' })).toBeNull();
   });
 
-  test('they come from the default station when another is selected', async () => {
-    await saveSettings({ tideStationId: '8721164' });
-    const { feed } = await launchApp(RAMP_PATH);
-    expect(feed.requestPaths.filter((path) => path.startsWith('/tides'))).toEqual([
-      '/tides/8721120',
-    ]);
-  });
+  test.each([RAMP_PATH, '/ramps'])(
+    '%s reads the default station when another is selected',
+    async (route) => {
+      await saveSettings({ tideStationId: '8721164' });
+      const { feed } = await launchApp(route);
+      expect(feed.requestPaths.filter((path) => path.startsWith('/tides'))).toEqual([
+        '/tides/8721120',
+      ]);
+    },
+  );
 
   test('an evening says that today has none left', async () => {
     await launchApp(RAMP_PATH, createTestDevice({ now: '2027-01-10T02:00:00Z' }));

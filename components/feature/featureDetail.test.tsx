@@ -65,6 +65,12 @@ describe('nearby', () => {
     expect(screen.getByRole('button', { name })).toBeOnTheScreen();
   });
 
+  test('the town’s camera opens in the player', async () => {
+    await launchApp('/feature/PI-097');
+    await pressButton(/^North Jetty camera/);
+    expect(screen).toHavePathname('/camera/north-jetty');
+  });
+
   test('a restroom lists another restroom, not itself', async () => {
     await launchApp('/feature/flagler-park-restroom');
     expect(screen.getByRole('button', { name: /, Restroom, / })).toHaveTextContent(/Esther Street/);

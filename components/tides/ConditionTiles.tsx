@@ -16,9 +16,9 @@ import {
 } from '@/lib/domain/tidePrediction';
 import { formatTideHeight, formatTideTrend } from '@/lib/domain/tideText';
 import { formatTemperature, TEMPERATURE_SCALE_LETTERS } from '@/lib/domain/weatherText';
+import { useBeachTides } from '@/lib/hooks/useBeachTides';
 import { useClock } from '@/lib/hooks/useClock';
 import { useIsLargeText } from '@/lib/hooks/useIsLargeText';
-import { useStationTides } from '@/lib/hooks/useStationTides';
 import { useTownForecast } from '@/lib/hooks/useTownForecast';
 import { useUnits } from '@/lib/hooks/useUnits';
 
@@ -59,7 +59,7 @@ function buildWeatherTile(row: ForecastRow | undefined, units: Units): StatTileP
 /** The tide, its next extreme and the weather, as links to the Tides & Weather tab. */
 export function ConditionTiles(): ReactNode {
   const units = useUnits();
-  const { data: prediction } = useStationTides();
+  const { data: prediction } = useBeachTides();
   const { currentRow } = useTownForecast();
   const levelTile = useClock((nowMs) =>
     buildLevelTile(prediction && getTideLevel(prediction, nowMs), units),

@@ -1,8 +1,11 @@
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
+import { AppText } from '@/components/ui/AppText';
 import { Card } from '@/components/ui/Card';
 import { CardHeader } from '@/components/ui/CardHeader';
+import { SPACING } from '@/constants/theme';
 import type { CountyDate } from '@/lib/domain/countyTime';
+import { DRIVING_ADVICE_CAVEAT } from '@/lib/domain/drivingIntervals';
 import { type ForecastDay, getTemperatureScale } from '@/lib/domain/forecastDays';
 import { formatQuantity } from '@/lib/domain/text';
 import { usePalette } from '@/lib/hooks/usePalette';
@@ -22,14 +25,18 @@ export function DailyCard({ days, today }: DailyCardProps): ReactNode {
   return (
     <Card>
       <CardHeader icon="calendar" title={formatQuantity(days.length, 'day')} />
-      {days.map((day, index) => (
-        <View
-          key={day.date}
-          style={index > 0 && { borderTopWidth: 1, borderColor: palette.border }}
-        >
+      {days.map((day) => (
+        <View key={day.date} style={{ borderBottomWidth: 1, borderColor: palette.border }}>
           <DayRow day={day} isToday={day.date === today} scale={scale} />
         </View>
       ))}
+      <AppText variant="caption" weight="400" color="secondary" style={styles.caveat}>
+        {DRIVING_ADVICE_CAVEAT}
+      </AppText>
     </Card>
   );
 }
+
+const styles = StyleSheet.create({
+  caveat: { paddingHorizontal: SPACING.lg, paddingVertical: SPACING.md },
+});

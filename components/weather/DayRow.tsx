@@ -2,6 +2,7 @@ import { type ReactNode, useState } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { AppText } from '@/components/ui/AppText';
 import { Icon } from '@/components/ui/Icon';
+import { IconText } from '@/components/ui/IconText';
 import { Touchable } from '@/components/ui/Touchable';
 import { WrappingRow } from '@/components/ui/WrappingRow';
 import { SPACING } from '@/constants/theme';
@@ -9,6 +10,7 @@ import { formatCountyDate } from '@/lib/domain/countyTime';
 import type { ForecastDay, TemperatureRange } from '@/lib/domain/forecastDays';
 import { joinDisplayParts, joinLabelParts } from '@/lib/domain/text';
 import { formatDaySummary, formatWindSpeed } from '@/lib/domain/weatherText';
+import { useDrivingDayText } from '@/lib/hooks/useDrivingDayText';
 import { useIsLargeText } from '@/lib/hooks/useIsLargeText';
 import { useUnits } from '@/lib/hooks/useUnits';
 import { DayDetails } from './DayDetails';
@@ -31,6 +33,7 @@ export function DayRow({ day, isToday, scale }: DayRowProps): ReactNode {
   const { fontScale } = useWindowDimensions();
   const [isExpanded, setIsExpanded] = useState(false);
   const { date, condition } = day;
+  const drivingText = useDrivingDayText(date);
   const formatDayName = (pattern: string): string =>
     isToday ? 'Today' : formatCountyDate(date, pattern);
   const windText = `Wind up to ${formatWindSpeed(day.maxWindMs, units).text}`;
@@ -39,7 +42,7 @@ export function DayRow({ day, isToday, scale }: DayRowProps): ReactNode {
   return (
     <>
       <Touchable
-        label={joinLabelParts(formatDayName('EEEE'), formatDaySummary(day, units))}
+        label={joinLabelParts(formatDayName('EEEE'), formatDaySummary(day, units), drivingText)}
         accessibilityHint="Shows the day’s tides, sunrise and sunset"
         aria-expanded={isExpanded}
         onPress={() => setIsExpanded(!isExpanded)}
@@ -67,6 +70,7 @@ export function DayRow({ day, isToday, scale }: DayRowProps): ReactNode {
             <PrecipitationText precipMm={day.precipMm} />
           </>
         )}
+        {drivingText !== undefined && <IconText icon="car" iconColor="water" text={drivingText} />}
       </Touchable>
       {isExpanded && (
         <DayDetails date={date} weatherText={joinDisplayParts(condition.text, windText)} />

@@ -12,8 +12,8 @@ function createFeatureState(name: string, featureId: string, expectedText: RegEx
 }
 
 defineScreenStates('feature', [
-  createFeatureState('closed-ramp', 'NS-106', /^From predicted/),
-  createFeatureState('outside-hours', 'NS-118', /^From predicted/, '2027-01-10T02:00:00Z'),
+  createFeatureState('closed-ramp', 'NS-106', /^Best times follow/),
+  createFeatureState('outside-hours', 'NS-118', /^Best times follow/, '2027-01-10T02:00:00Z'),
   createFeatureState('park', 'mary-mcleod-bethune-beach-park', /Status unknown/),
   createFeatureState('lifeguard', 'flagler-station', /^Updated/),
   createFeatureState('not-found', 'unknown-id', /Place not found/),

@@ -1,5 +1,5 @@
 import { array, assert, constantFrom, nat, property, webUrl } from 'fast-check';
-import { buildCamera } from '@/dev/testing/cameraBuilder';
+import { buildCamera } from '@/dev/testing/builders';
 import { buildSnapshotUrl, sortCamerasByTown } from './cameras';
 
 const TOWN_NAMES = ['Ormond Beach', 'Daytona Beach', 'Ponce Inlet'];

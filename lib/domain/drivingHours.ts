@@ -8,6 +8,7 @@ import {
 } from './countyTime';
 import { getDaylight } from './daylight';
 import type { TimeInterval } from './models';
+import { containsInstant } from './timeIntervals';
 
 export const OUTSIDE_HOURS_TEXT = 'Outside driving hours';
 
@@ -26,8 +27,7 @@ export function getDrivingHours(date: CountyDate): TimeInterval {
 }
 
 export function isWithinDrivingHours(instantMs: number): boolean {
-  const { startMs, endMs } = getDrivingHours(getCountyDate(instantMs));
-  return instantMs >= startMs && instantMs < endMs;
+  return containsInstant(getDrivingHours(getCountyDate(instantMs)), instantMs);
 }
 
 /** Describes the next start of driving hours: "Driving starts tomorrow at 7:19 AM". */

@@ -1,7 +1,7 @@
 import { DRIVING_TIDE_THRESHOLD_FT } from '@/constants/county';
 import { MINUTE_MS } from '@/constants/intervals';
 import { getAdjacentPairs } from './collections';
-import { addCountyDays, type CountyDate, getCountyDate } from './countyTime';
+import { addCountyDays, type CountyDate, formatTimeRange, getCountyDate } from './countyTime';
 import { getDrivingHours } from './drivingHours';
 import type { TimeInterval } from './models';
 import { isTideGap, type TideSample } from './tideCurve';
@@ -17,7 +17,7 @@ export interface DrivingDay {
 
 type TideSegment = [TideSample, TideSample];
 
-export const DRIVING_ADVICE_CAVEAT = 'From predicted low tides. Signs and staff decide.';
+export const DRIVING_ADVICE_CAVEAT = 'Best times follow predicted tides. Signs and staff decide.';
 
 const ROUNDING_STEP_MS = 5 * MINUTE_MS;
 const MIN_INTERVAL_MS = 30 * MINUTE_MS;
@@ -112,4 +112,10 @@ export function describeEmptyDay(
 ): string {
   if (!isFullyPredicted) return 'No tide prediction';
   return date === today ? 'None left today' : 'No low tide in driving hours';
+}
+
+/** Returns "Best to drive: 12:25 – 5:30 PM", or the reason why `day` has no interval. */
+export function describeDrivingDay(day: DrivingDay, today: CountyDate): string {
+  const timesText = day.intervals.map(formatTimeRange).join(' and ');
+  return `Best to drive: ${timesText || describeEmptyDay(day, today).toLowerCase()}`;
 }
