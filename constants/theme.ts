@@ -53,6 +53,9 @@ export const OVERLAYS = {
   backdrop: '#00000099',
 } as const;
 
+/** Black in both themes, to match the letterboxing of the native video view. */
+export const PLAYER_BACKGROUND = '#000000';
+
 /** The colours of the physical beach flags. */
 export const FLAG_COLORS = {
   red: '#e0322b',
@@ -85,7 +88,7 @@ const TEXT_VARIANTS = {
   body: { style: { fontSize: 15, lineHeight: 21 } },
   rowTitle: { style: { fontSize: 16, lineHeight: 21, fontWeight: '600' } },
   header: { style: { fontSize: 17, lineHeight: 22, fontWeight: '600' }, maxFontScale: 1.5 },
-  section: { style: { fontSize: 20, lineHeight: 25, fontWeight: '700' }, maxFontScale: 2.8 },
+  section: { style: { fontSize: 20, lineHeight: 25, fontWeight: '700' }, maxFontScale: 2.5 },
   title: { style: { fontSize: 28, lineHeight: 34, fontWeight: '700' }, maxFontScale: 2 },
   figure: { style: { fontSize: 34, lineHeight: 41, fontWeight: '700' }, maxFontScale: 2 },
   temperature: { style: { fontSize: 68, lineHeight: 78, fontWeight: '300' }, maxFontScale: 1.5 },

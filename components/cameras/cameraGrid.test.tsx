@@ -1,7 +1,7 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { router } from 'expo-router';
 import { DAY_MS } from '@/constants/intervals';
-import { buildCamera } from '@/dev/testing/cameraBuilder';
+import { buildCamera } from '@/dev/testing/builders';
 import { getSnapshotUrls, setPlayerStatus } from '@/dev/testing/cameraInteractions';
 import { getButtonLabels, pressButton } from '@/dev/testing/interactions';
 import {

@@ -2,7 +2,7 @@ import { act, screen } from '@testing-library/react-native';
 import { ScreenStackItem } from 'react-native-screens';
 import { openFeature } from '@/components/navigation/openFeature';
 import { MINUTE_MS, SECOND_MS } from '@/constants/intervals';
-import { buildCamera } from '@/dev/testing/cameraBuilder';
+import { buildCamera } from '@/dev/testing/builders';
 import { getSnapshotUrls, launchLiveStream } from '@/dev/testing/cameraInteractions';
 import { activePlayers, getActivePlayer } from '@/dev/testing/fakeExpoVideo';
 import { pressButton } from '@/dev/testing/interactions';

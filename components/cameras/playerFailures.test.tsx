@@ -1,6 +1,6 @@
 import { act, screen } from '@testing-library/react-native';
 import { SECOND_MS } from '@/constants/intervals';
-import { buildCamera } from '@/dev/testing/cameraBuilder';
+import { buildCamera } from '@/dev/testing/builders';
 import {
   getSnapshotUrls,
   launchLiveStream,

@@ -1,6 +1,6 @@
 import { StyleSheet } from 'react-native';
+import { PLAYER_BACKGROUND } from '@/constants/theme';
 
 export const playerStyles = StyleSheet.create({
-  /** Black in both themes, to match the letterboxing of the native video view. */
-  backdrop: { position: 'absolute', inset: 0, backgroundColor: 'black' },
+  backdrop: { position: 'absolute', inset: 0, backgroundColor: PLAYER_BACKGROUND },
 });

@@ -62,7 +62,8 @@ const styles = StyleSheet.create({
     paddingHorizontal: 14,
     paddingVertical: SPACING.xs,
     borderWidth: 1,
-    borderRadius: RADII.round,
+    // A fully round corner would cut into a title that wraps.
+    borderRadius: RADII.sheet,
   },
   count: { paddingHorizontal: 7, paddingVertical: 1, borderRadius: RADII.round },
 });

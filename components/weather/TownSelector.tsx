@@ -7,7 +7,6 @@ import {
 } from 'react-native';
 import { Chip } from '@/components/ui/Chip';
 import { ChipScroller } from '@/components/ui/ChipScroller';
-import { RADII } from '@/constants/theme';
 import type { Town } from '@/lib/domain/towns';
 import { saveSettings } from '@/lib/stores/settingsStore';
 
@@ -23,8 +22,7 @@ const MAX_CHIP_WIDTH_FRACTION = 0.85;
 export function TownSelector({ towns, selectedTown }: TownSelectorProps): ReactNode {
   const scrollerRef = useRef<ScrollView>(null);
   const windowWidth = useWindowDimensions().width;
-  // A fully round corner would cut into a name that wraps.
-  const chipStyle = { maxWidth: MAX_CHIP_WIDTH_FRACTION * windowWidth, borderRadius: RADII.sheet };
+  const chipStyle = { maxWidth: MAX_CHIP_WIDTH_FRACTION * windowWidth };
 
   const centerChip = async ({ x, width }: LayoutRectangle): Promise<void> => {
     const isMotionReduced = await AccessibilityInfo.isReduceMotionEnabled();

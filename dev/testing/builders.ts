@@ -1,4 +1,4 @@
-import type { Feature, StatusItem } from '@/lib/domain/models';
+import type { Camera, Feature, StatusItem } from '@/lib/domain/models';
 import { TEST_INSTANT } from './testInstant';
 
 export function buildFeature(overrides: Partial<Feature> = {}): Feature {
@@ -17,4 +17,16 @@ export function buildFeature(overrides: Partial<Feature> = {}): Feature {
 
 export function buildStatusItem(overrides: Partial<StatusItem> = {}): StatusItem {
   return { featureId: 'ramp-1', status: 'open', updatedAt: TEST_INSTANT, ...overrides };
+}
+
+export function buildCamera(overrides: Partial<Camera> = {}): Camera {
+  return {
+    id: 'north-jetty',
+    name: 'North Jetty',
+    town: 'Ponce Inlet',
+    streamUrl: 'http://localhost/live.m3u8',
+    snapshotUrl: 'http://localhost/snapshot.webp',
+    online: true,
+    ...overrides,
+  };
 }

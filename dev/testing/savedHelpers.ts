@@ -1,15 +1,9 @@
 import { fireEvent, screen } from '@testing-library/react-native';
-import { InteractionManager } from 'react-native';
 import type { FavouriteSeed } from './favouriteFixtures';
 import { getButtonLabels, pressButton } from './interactions';
 import { advanceTime, launchApp } from './launchApp';
 import { seedFavourites } from './storageHelpers';
 import type { TestDevice } from './testDevice';
-
-// react-native-draggable-flatlist uses InteractionManager, whose first access logs a deprecation.
-const warnSpy = jest.spyOn(console, 'warn').mockImplementation();
-void InteractionManager.runAfterInteractions;
-warnSpy.mockRestore();
 
 export async function launchSaved(
   seeds: readonly FavouriteSeed[],

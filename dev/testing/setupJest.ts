@@ -2,6 +2,7 @@
 import 'react-native-gesture-handler/jestSetup';
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { configureGlobal } from 'fast-check';
+import { InteractionManager } from 'react-native';
 import type { StateCreator } from 'zustand';
 import { resetStores } from './storeRegistry';
 
@@ -37,6 +38,10 @@ configureGlobal({ seed: 20270109, numRuns: 100 });
 // Any console warning or error fails the test that caused it.
 const consoleMessages: unknown[][] = [];
 console.warn = console.error = (...message) => consoleMessages.push(message);
+
+// react-native-draggable-flatlist uses InteractionManager, whose first access logs a deprecation.
+void InteractionManager.runAfterInteractions;
+consoleMessages.length = 0;
 
 beforeEach(async () => {
   resetStores();

@@ -7,8 +7,6 @@ const STORM_INSTANT = '2027-01-11T19:10:00Z';
 
 async function waitForForecast({ page }: PreviewApp) {
   await page.getByRole('heading', { name: /^Current weather/ }).waitFor();
-  // At large text the hero is so far down that the browser would never load its lazy image.
-  await page.evaluate(() => [...document.images].forEach((image) => (image.loading = 'eager')));
 }
 
 async function openLoadedTab(app: PreviewApp) {

@@ -59,6 +59,7 @@ async function captureScreenshot(page: Page, path: string) {
     width,
     height: Math.min(height + overflowHeight, MAX_SCREENSHOT_HEIGHT),
   });
+  await page.evaluate(() => [...document.images].forEach((image) => (image.loading = 'eager')));
   await page.waitForFunction(() =>
     [...document.images].every((image) => image.complete || !image.checkVisibility()),
   );

@@ -2,7 +2,7 @@ import { useShallow } from 'zustand/react/shallow';
 import { type DistanceText, formatDistanceAndDirection } from '@/lib/domain/distanceText';
 import type { Coordinates } from '@/lib/domain/models';
 import { useLocationStore } from '@/lib/stores/locationStore';
-import { useSettingsStore } from '@/lib/stores/settingsStore';
+import { useUnits } from './useUnits';
 
 /** Returns the user's position, if known. Renders on every fix. */
 export function usePosition(): Coordinates | undefined {
@@ -17,7 +17,7 @@ export function useDistanceText(
   target: Coordinates,
   origin?: Coordinates,
 ): DistanceText | undefined {
-  const units = useSettingsStore((settings) => settings.units);
+  const units = useUnits();
   return useLocationStore(
     useShallow(({ position }) => {
       const start = origin ?? position;
