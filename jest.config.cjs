@@ -28,7 +28,8 @@ const sharedConfig = {
 };
 
 module.exports = {
-  testTimeout: 120_000,
+  // With a cold cache, the first test of each worker also transforms the whole app.
+  testTimeout: 300_000,
   projects: [
     {
       ...sharedConfig,

@@ -23,12 +23,14 @@ export default defineConfig({
   expect: { timeout: 15_000 },
   use: {
     launchOptions: { executablePath: findChromium() },
+    actionTimeout: 30_000,
     viewport: { width: 390, height: 844 },
     locale: 'en-US',
     timezoneId: 'America/New_York',
   },
   projects: [
     { name: 'behaviour', testMatch: '*.spec.ts' },
+    { name: 'benchmark', testMatch: '*.benchmark.ts' },
     {
       name: 'accessibility',
       testMatch: '*.states.ts',

@@ -1,8 +1,8 @@
 import { test as base, expect } from '@playwright/test';
 import { FakeFeed } from '@/dev/feed/fakeFeed';
 import { TEST_INSTANT } from '@/dev/testing/testInstant';
-import { PreviewApp } from './previewApp';
-import { createPreviewHost, serveDuring } from './servers';
+import type { PreviewApp } from './previewApp';
+import { servePreview } from './servers';
 
 /** Chromium itself logs this for each request that a test makes fail. */
 const FAILED_REQUEST_MESSAGE = 'Failed to load resource';
@@ -21,12 +21,7 @@ export const test = base.extend<{ now: string; app: PreviewApp }>({
     });
     await page.clock.install({ time: now });
 
-    const feed = new FakeFeed(() => Date.parse(now));
-    await serveDuring(createPreviewHost(), (previewPort) =>
-      serveDuring(feed.app, (feedPort) =>
-        provide(new PreviewApp(page, feed, { preview: previewPort, feed: feedPort })),
-      ),
-    );
+    await servePreview(page, new FakeFeed(() => Date.parse(now)), provide);
     expect(problems).toEqual([]);
   },
 });
