@@ -58,7 +58,7 @@ describe('the generated native configuration', () => {
 });
 
 test.each(['', 'http://feeds.example.org'])(
-  'a release with the feed URL "%s" fails by name',
+  'a release with the feed URL "%s" fails and names the variable',
   (feedUrl) => {
     const { status, stderr } = introspectConfig({ EXPO_PUBLIC_COUNTY_FEED_URL: feedUrl });
     expect(status).not.toBe(0);

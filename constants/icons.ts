@@ -76,7 +76,6 @@ export const ICONS = {
   broom: { glyph: 'broom' },
   flag: { glyph: 'flag', symbol: 'flag.fill' },
   shield: { glyph: 'shield-check-outline', symbol: 'checkmark.shield' },
-  phone: { glyph: 'cellphone', symbol: 'iphone' },
   swim: { glyph: 'swim', symbol: 'figure.open.water.swim' },
 
   // Player

@@ -7,7 +7,7 @@ import type { PreviewApp } from './support/previewApp';
 const USER_POSITION_PATTERN = /29\.03[23]|80\.9(09|10)/;
 
 /** The controls that lead through every screen, in order. */
-const TOUR_STEPS = [
+const NAVIGATION_STEPS = [
   ['button', 'Near me'],
   ['button', 'Show list'],
   ['button', /^Flagler Ave,/],
@@ -35,20 +35,21 @@ const TOUR_STEPS = [
   ['button', /^Privacy and data/],
 ] as const;
 
-async function recordTourRequests(app: PreviewApp) {
+async function recordNavigationRequests(app: PreviewApp) {
   const { page } = app;
   const requests = [];
   page.context().on('request', (request) => requests.push(request));
   await app.open('/');
-  for (const [role, name] of TOUR_STEPS) await page.getByRole(role, { name, exact: true }).click();
+  for (const [role, name] of NAVIGATION_STEPS)
+    await page.getByRole(role, { name, exact: true }).click();
   await page.getByText('Stays on this device').waitFor();
   return requests;
 }
 
-test('a tour of every screen only reads from the feed and the app’s own origin', async ({
+test('navigating every screen only reads from the feed and the app’s own origin', async ({
   app,
 }) => {
-  const requests = await recordTourRequests(app);
+  const requests = await recordNavigationRequests(app);
   const destinations = requests.map(
     (request) => `${request.method()} ${new URL(request.url()).host}`,
   );
@@ -57,11 +58,11 @@ test('a tour of every screen only reads from the feed and the app’s own origin
   );
 });
 
-test('a tour of every screen sends and stores no trace of the user’s position', async ({
+test('navigating every screen sends and stores no trace of the user’s position', async ({
   app,
   page,
 }) => {
-  const requests = await recordTourRequests(app);
+  const requests = await recordNavigationRequests(app);
   expect(JSON.stringify(requests.map((request) => [request.url(), request.headers()]))).not.toMatch(
     USER_POSITION_PATTERN,
   );

@@ -74,7 +74,7 @@ describe('pausing', () => {
     expect(getActivePlayer()).not.toBe(pausedPlayer);
   });
 
-  test('Unmute outlasts a pause', async () => {
+  test('Unmute persists across a pause', async () => {
     await launchLiveStream();
     await pressButton('Unmute');
     await pressButton('Pause');

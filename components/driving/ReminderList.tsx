@@ -1,20 +1,21 @@
 import type { ReactNode } from 'react';
 import { formatDayAndTime } from '@/lib/domain/countyTime';
 import { getReminderTimeMs } from '@/lib/domain/reminders';
-import { useClock } from '@/lib/hooks/useClock';
+import { useAlertsOn } from '@/lib/hooks/useAlertsOn';
+import { useNowMs } from '@/lib/hooks/useClock';
 import {
   useEnsureNotificationPermission,
   useNotificationPermission,
 } from '@/lib/hooks/useNotificationPermission';
 import { useReminders } from '@/lib/hooks/useReminders';
-import { saveSettings, useSettingsStore } from '@/lib/stores/settingsStore';
+import { saveSettings } from '@/lib/stores/settingsStore';
 import { ReminderLine } from './ReminderLine';
 
 /** The scheduled reminders, and whatever would keep one from arriving. It needs no tides. */
 export function ReminderList(): ReactNode {
   const { reminders, removeReminder } = useReminders();
-  const nowMs = useClock((instantMs) => instantMs);
-  const alertsOn = useSettingsStore((settings) => settings.alertsOn);
+  const nowMs = useNowMs();
+  const alertsOn = useAlertsOn();
   const permission = useNotificationPermission();
   const ensureNotificationPermission = useEnsureNotificationPermission();
 

@@ -6,10 +6,10 @@ import { Touchable } from '@/components/ui/Touchable';
 import { SPACING } from '@/constants/theme';
 import type { Feature, TimeInterval } from '@/lib/domain/models';
 import { findReminder, getReminderTimeMs, REMINDER_LEAD_MINUTES } from '@/lib/domain/reminders';
+import { useAlertsOn } from '@/lib/hooks/useAlertsOn';
 import { useClock } from '@/lib/hooks/useClock';
 import { useIsLargeText } from '@/lib/hooks/useIsLargeText';
 import { useReminders } from '@/lib/hooks/useReminders';
-import { useSettingsStore } from '@/lib/stores/settingsStore';
 
 interface ReminderToggleProps {
   interval: TimeInterval;
@@ -20,7 +20,7 @@ interface ReminderToggleProps {
 /** Sets or cancels the reminder of `interval`, until it is too late for one. */
 export function ReminderToggle({ interval, intervalText, ramp }: ReminderToggleProps): ReactNode {
   const { reminders, addReminder, removeReminder } = useReminders();
-  const alertsOn = useSettingsStore((settings) => settings.alertsOn);
+  const alertsOn = useAlertsOn();
   const isTooLate = useClock((nowMs) => nowMs >= getReminderTimeMs(interval));
   const hasStarted = useClock((nowMs) => nowMs >= interval.startMs);
   const style = useIsLargeText() ? styles.row : styles.column;

@@ -4,7 +4,7 @@ import { formatDayLabel, getCountyDate } from '@/lib/domain/countyTime';
 import { describeEmptyDay, listUpcomingDrivingDays } from '@/lib/domain/drivingIntervals';
 import type { Feature } from '@/lib/domain/models';
 import type { TideSample } from '@/lib/domain/tideCurve';
-import { useClock } from '@/lib/hooks/useClock';
+import { useNowMs } from '@/lib/hooks/useClock';
 import { EmptyDayRow } from './EmptyDayRow';
 import { IntervalRow } from './IntervalRow';
 
@@ -17,7 +17,7 @@ const INTERVAL_COUNT = 3;
 
 /** The next three driving intervals, and any day before them that has none. */
 export function UpcomingIntervals({ ramp, samples }: UpcomingIntervalsProps): ReactNode {
-  const nowMs = useClock((instantMs) => instantMs);
+  const nowMs = useNowMs();
   const today = getCountyDate(nowMs);
 
   return (

@@ -5,15 +5,13 @@ import { StaleBadge } from '@/components/status/StaleBadge';
 import { StatusBadge } from '@/components/status/StatusBadge';
 import { AppText } from '@/components/ui/AppText';
 import { RowLayout } from '@/components/ui/RowLayout';
+import { RowText } from '@/components/ui/RowText';
 import { Touchable } from '@/components/ui/Touchable';
 import { FEATURE_TYPES } from '@/constants/featureTypes';
 import { SPACING } from '@/constants/theme';
 import type { Coordinates, Feature } from '@/lib/domain/models';
-import { isStatusNotable } from '@/lib/domain/statusReport';
-import { formatStatusWithAge } from '@/lib/domain/statusText';
 import { joinLabelParts } from '@/lib/domain/text';
-import { useFeatureStatus, useStatusAge } from '@/lib/hooks/useFeatureStatus';
-import { useDistanceText } from '@/lib/hooks/usePosition';
+import { useFeatureSummary } from '@/lib/hooks/useFeatureSummary';
 
 interface FeatureLinkRowProps {
   feature: Feature;
@@ -28,16 +26,8 @@ export const FeatureLinkRow = memo(function FeatureLinkRow({
   subtitle,
   origin,
 }: FeatureLinkRowProps): ReactNode {
-  const report = useFeatureStatus(feature);
-  const age = useStatusAge(report);
-  const distance = useDistanceText(feature, origin);
-  const hasBadge = isStatusNotable(feature, report);
-  const label = joinLabelParts(
-    feature.name,
-    subtitle,
-    hasBadge && formatStatusWithAge(feature.type, report, age),
-    distance?.spokenText,
-  );
+  const { report, age, distance, hasBadge, statusLabel } = useFeatureSummary(feature, origin);
+  const label = joinLabelParts(feature.name, subtitle, statusLabel, distance?.spokenText);
 
   return (
     <Touchable label={label} onPress={() => openFeature(feature.id)}>
@@ -51,10 +41,7 @@ export const FeatureLinkRow = memo(function FeatureLinkRow({
           )
         }
       >
-        <AppText variant="rowTitle">{feature.name}</AppText>
-        <AppText variant="secondary" color="secondary">
-          {subtitle}
-        </AppText>
+        <RowText title={feature.name} subtitle={subtitle} />
         {hasBadge && (
           <View style={styles.status}>
             <StatusBadge featureType={feature.type} report={report} />

@@ -4,7 +4,7 @@ import { AppText } from '@/components/ui/AppText';
 import { Icon } from '@/components/ui/Icon';
 import { FEATURE_TYPES } from '@/constants/featureTypes';
 import { SPACING } from '@/constants/theme';
-import { countTypes } from '@/lib/domain/markerAppearance';
+import { countTypes } from '@/lib/domain/clusters';
 import type { Feature } from '@/lib/domain/models';
 import { usePalette } from '@/lib/hooks/usePalette';
 import { markerStyles } from './markerStyles';

@@ -6,15 +6,15 @@ import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { IconText } from '@/components/ui/IconText';
 import { RowLayout } from '@/components/ui/RowLayout';
+import { RowText } from '@/components/ui/RowText';
 import { Touchable } from '@/components/ui/Touchable';
 import type { Coordinates, Feature } from '@/lib/domain/models';
 import { isRestricted } from '@/lib/domain/statusReport';
-import { formatStatus, formatStatusWithAge } from '@/lib/domain/statusText';
+import { formatStatus } from '@/lib/domain/statusText';
 import { joinLabelParts } from '@/lib/domain/text';
 import { useDirections } from '@/lib/hooks/useDirections';
-import { useFeatureStatus, useStatusAge } from '@/lib/hooks/useFeatureStatus';
+import { useFeatureSummary } from '@/lib/hooks/useFeatureSummary';
 import { usePollFreshness } from '@/lib/hooks/usePollFreshness';
-import { useDistanceText } from '@/lib/hooks/usePosition';
 
 interface RampSuggestionProps {
   ramp: Feature;
@@ -24,17 +24,10 @@ interface RampSuggestionProps {
 
 /** Recommends an open `ramp`, with any restriction and one-tap directions. */
 export function RampSuggestion({ ramp, origin }: RampSuggestionProps): ReactNode {
-  const report = useFeatureStatus(ramp);
-  const age = useStatusAge(report);
-  const distance = useDistanceText(ramp, origin);
+  const { report, age, distance, statusLabel } = useFeatureSummary(ramp, origin);
   const openDirections = useDirections(ramp);
   const caption = usePollFreshness().isLive ? 'Nearest open ramp' : 'Nearest at last update';
-  const label = joinLabelParts(
-    caption,
-    ramp.name,
-    formatStatusWithAge(ramp.type, report, age),
-    distance?.spokenText,
-  );
+  const label = joinLabelParts(caption, ramp.name, statusLabel, distance?.spokenText);
 
   return (
     <Card>
@@ -53,11 +46,10 @@ export function RampSuggestion({ ramp, origin }: RampSuggestionProps): ReactNode
           <AppText variant="overline" color="accent">
             {caption}
           </AppText>
-          <AppText variant="rowTitle">{ramp.name}</AppText>
-          <AppText variant="secondary" color="secondary">
-            {distance?.text}
-            {origin && ' of this ramp'}
-          </AppText>
+          <RowText
+            title={ramp.name}
+            subtitle={`${distance?.text}${origin ? ' of this ramp' : ''}`}
+          />
           {isRestricted(report) && (
             <IconText icon="alert" text={formatStatus(ramp.type, report)} color="open" />
           )}

@@ -1,9 +1,9 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { AppText } from '@/components/ui/AppText';
 import { Card } from '@/components/ui/Card';
 import { CardHeader } from '@/components/ui/CardHeader';
 import { IconText } from '@/components/ui/IconText';
+import { RowText } from '@/components/ui/RowText';
 import { FLAG_COLORS, SPACING } from '@/constants/theme';
 import { useIsLargeText } from '@/lib/hooks/useIsLargeText';
 import { usePalette } from '@/lib/hooks/usePalette';
@@ -32,10 +32,7 @@ export function FlagCard(): ReactNode {
               ))}
             </View>
             <View style={styles.text}>
-              <AppText variant="rowTitle">{name}</AppText>
-              <AppText variant="secondary" color="secondary">
-                {meaning}
-              </AppText>
+              <RowText title={name} subtitle={meaning} />
             </View>
           </View>
         ))}

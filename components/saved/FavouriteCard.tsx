@@ -47,7 +47,7 @@ export const FavouriteCard = memo(function FavouriteCard({
         <FavouriteSummary
           favourite={favourite}
           subtitle={storedSubtitle}
-          isGreyed={isUnlisted}
+          isUnlisted={isUnlisted}
           label={joinLabelParts(featureName, storedSubtitle)}
           onPress={() => openFavouriteEditor(favourite)}
           onLongPress={onDragStart}

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { AppText } from '@/components/ui/AppText';
 import { IconTile } from '@/components/ui/IconTile';
+import { RowText } from '@/components/ui/RowText';
 import { Touchable, type TouchableProps } from '@/components/ui/Touchable';
 import { WrappingRow } from '@/components/ui/WrappingRow';
 import { FEATURE_TYPES } from '@/constants/featureTypes';
@@ -13,7 +13,7 @@ import { useRowActions } from './useRowActions';
 interface FavouriteSummaryProps extends Pick<TouchableProps, 'label' | 'onPress' | 'onLongPress'> {
   favourite: Favourite;
   subtitle: string;
-  isGreyed?: boolean;
+  isUnlisted?: boolean;
   /** Badges, which wrap below the name where they do not fit beside it. */
   children?: ReactNode;
 }
@@ -22,7 +22,7 @@ interface FavouriteSummaryProps extends Pick<TouchableProps, 'label' | 'onPress'
 export function FavouriteSummary({
   favourite,
   subtitle,
-  isGreyed = false,
+  isUnlisted = false,
   children,
   ...touchableProps
 }: FavouriteSummaryProps): ReactNode {
@@ -31,15 +31,10 @@ export function FavouriteSummary({
   const { icon } = FEATURE_TYPES[favourite.featureType];
   return (
     <Touchable style={styles.summary} {...actionProps} {...touchableProps}>
-      {!isLargeText && <IconTile icon={icon} color={isGreyed ? 'secondary' : 'accent'} />}
+      {!isLargeText && <IconTile icon={icon} color={isUnlisted ? 'secondary' : 'accent'} />}
       <WrappingRow style={styles.content}>
         <View style={styles.lines}>
-          <AppText variant="rowTitle" color={isGreyed ? 'secondary' : 'text'}>
-            {favourite.featureName}
-          </AppText>
-          <AppText variant="secondary" color="secondary">
-            {subtitle}
-          </AppText>
+          <RowText title={favourite.featureName} subtitle={subtitle} isDimmed={isUnlisted} />
         </View>
         {children}
       </WrappingRow>

@@ -5,11 +5,8 @@ import { StaleBadge } from '@/components/status/StaleBadge';
 import { StatusBadge } from '@/components/status/StatusBadge';
 import { type Favourite, getFeatureFields } from '@/lib/domain/favourites';
 import type { Feature } from '@/lib/domain/models';
-import { isStatusNotable } from '@/lib/domain/statusReport';
-import { formatStatusWithAge } from '@/lib/domain/statusText';
 import { joinDisplayParts, joinLabelParts } from '@/lib/domain/text';
-import { useFeatureStatus, useStatusAge } from '@/lib/hooks/useFeatureStatus';
-import { useDistanceText } from '@/lib/hooks/usePosition';
+import { useFeatureSummary } from '@/lib/hooks/useFeatureSummary';
 import { FavouriteSummary } from './FavouriteSummary';
 
 interface LiveFavouriteSummaryProps {
@@ -24,15 +21,8 @@ export function LiveFavouriteSummary({
   feature,
   onLongPress,
 }: LiveFavouriteSummaryProps): ReactNode {
-  const report = useFeatureStatus(feature);
-  const age = useStatusAge(report);
-  const distance = useDistanceText(feature);
-  const hasBadge = isStatusNotable(feature, report);
-  const label = joinLabelParts(
-    feature.name,
-    hasBadge && formatStatusWithAge(feature.type, report, age),
-    distance?.spokenText ?? feature.town,
-  );
+  const { report, age, distance, hasBadge, statusLabel } = useFeatureSummary(feature);
+  const label = joinLabelParts(feature.name, statusLabel, distance?.spokenText ?? feature.town);
 
   return (
     <>

@@ -26,7 +26,7 @@ export async function deleteWithUndo(favourite: Favourite): Promise<boolean> {
   if (!(await deleteFavourite(favourite.id))) return false;
   showToast({
     tone: 'success',
-    message: `Deleted ${favourite.featureName}${favourite.note && ' and its note'}.`,
+    message: `Deleted ${favourite.featureName}${favourite.note === '' ? '' : ' and its note'}.`,
     // A note cannot be recreated with one tap, so its undo has no time limit.
     isPersistent: favourite.note !== '',
     action: { title: 'Undo', onPress: () => writeOrOfferRetry(() => restoreFavourite(favourite)) },

@@ -4,7 +4,7 @@ import { pressButton, pressControl } from '@/dev/testing/interactions';
 import { advanceTime } from '@/dev/testing/launchApp';
 import { enterNote, launchEditor } from '@/dev/testing/savedHelpers';
 
-test('a swipe down on the form sheet with unsaved text asks first', async () => {
+test('a swipe down on the form sheet with unsaved text prompts for confirmation', async () => {
   await launchEditor([FLAGLER]);
   await enterNote('Soft sand');
   const [sheet] = screen.UNSAFE_getAllByProps({ preventNativeDismiss: true });

@@ -73,7 +73,7 @@ describe('with unsaved text', () => {
     ['Cancel', () => pressButton('Cancel')],
     ['the backdrop', () => pressButton('Close')],
     ['Android back', pressAndroidBack],
-  ])('%s asks first', async (_name, dismissSheet) => {
+  ])('%s prompts for confirmation', async (_name, dismissSheet) => {
     await launchWithDraft();
     await dismissSheet();
     expect(screen.getByText('Save your changes?')).toBeOnTheScreen();

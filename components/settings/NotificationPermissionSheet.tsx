@@ -18,7 +18,9 @@ export function NotificationPermissionSheet(): ReactNode {
   const [hasPrompted, setHasPrompted] = useState(false);
   const isRefused = permission === 'denied' || (hasPrompted && permission !== 'granted');
 
-  useEffect(() => reportPermissionSheetClose, []);
+  useEffect(() => {
+    return () => reportPermissionSheetClose();
+  }, []);
   useEffect(() => {
     if (permission === 'granted') router.back();
   }, [permission]);

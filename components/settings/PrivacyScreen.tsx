@@ -1,9 +1,9 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
-import { AppText } from '@/components/ui/AppText';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { RowGroup } from '@/components/ui/RowGroup';
 import { RowLayout } from '@/components/ui/RowLayout';
+import { RowText } from '@/components/ui/RowText';
 import { ScrollScreen } from '@/components/ui/ScrollScreen';
 import { SectionCaption } from '@/components/ui/SectionCaption';
 import { PRIVACY_SECTIONS } from './privacyFacts';
@@ -23,10 +23,7 @@ export function PrivacyScreen(): ReactNode {
           <RowGroup>
             {section.facts.map(({ icon, title, text }) => (
               <RowLayout key={title} icon={icon}>
-                <AppText variant="rowTitle">{title}</AppText>
-                <AppText variant="secondary" color="secondary">
-                  {text}
-                </AppText>
+                <RowText title={title} subtitle={text} />
               </RowLayout>
             ))}
           </RowGroup>

@@ -1,13 +1,11 @@
 import { memo, type ReactNode } from 'react';
 import { openFeature } from '@/components/navigation/openFeature';
-import { AppText } from '@/components/ui/AppText';
 import { RowLayout } from '@/components/ui/RowLayout';
+import { RowText } from '@/components/ui/RowText';
 import { Touchable } from '@/components/ui/Touchable';
 import type { Feature } from '@/lib/domain/models';
-import { formatStatusWithAge } from '@/lib/domain/statusText';
 import { joinDisplayParts, joinLabelParts } from '@/lib/domain/text';
-import { useFeatureStatus, useStatusAge } from '@/lib/hooks/useFeatureStatus';
-import { useDistanceText } from '@/lib/hooks/usePosition';
+import { useFeatureSummary } from '@/lib/hooks/useFeatureSummary';
 import { ChangeHighlight } from './ChangeHighlight';
 import { StaleBadge } from './StaleBadge';
 import { StatusBadge } from './StatusBadge';
@@ -20,24 +18,18 @@ interface StatusRowProps {
 
 /** The row of a ramp or an inlet park. It renders only when its own text changes. */
 export const StatusRow = memo(function StatusRow({ feature, header }: StatusRowProps): ReactNode {
-  const report = useFeatureStatus(feature);
-  const age = useStatusAge(report);
-  const distance = useDistanceText(feature);
-  const label = joinLabelParts(
-    feature.name,
-    formatStatusWithAge(feature.type, report, age),
-    distance?.spokenText ?? feature.town,
-  );
+  const { report, age, distance, statusLabel } = useFeatureSummary(feature);
+  const label = joinLabelParts(feature.name, statusLabel, distance?.spokenText ?? feature.town);
 
   return (
     <Touchable label={label} onPress={() => openFeature(feature.id)}>
       <ChangeHighlight featureId={feature.id} status={report.status} />
       {header}
       <RowLayout trailing={<StatusBadge featureType={feature.type} report={report} isTrailing />}>
-        <AppText variant="rowTitle">{feature.name}</AppText>
-        <AppText variant="secondary" color="secondary">
-          {joinDisplayParts(distance?.text ?? feature.town, age.timeText)}
-        </AppText>
+        <RowText
+          title={feature.name}
+          subtitle={joinDisplayParts(distance?.text ?? feature.town, age.timeText)}
+        />
         {age.isStale && <StaleBadge />}
       </RowLayout>
     </Touchable>

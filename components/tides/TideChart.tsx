@@ -9,7 +9,7 @@ import { buildTideChartLayout, getChartInterval } from '@/lib/domain/tideChartLa
 import { getTideLevel, listNextExtremes, type TidePrediction } from '@/lib/domain/tidePrediction';
 import { formatChartSummary, formatTimeToExtreme } from '@/lib/domain/tideText';
 import { useCardWidth } from '@/lib/hooks/useCardWidth';
-import { useClock } from '@/lib/hooks/useClock';
+import { useClock, useNowMs } from '@/lib/hooks/useClock';
 import { useIsLargeText } from '@/lib/hooks/useIsLargeText';
 import { useTimeZoneLabel } from '@/lib/hooks/useTimeZoneLabel';
 import { useUnits } from '@/lib/hooks/useUnits';
@@ -26,7 +26,7 @@ export function TideChart({ prediction }: { prediction: TidePrediction }): React
   const isLargeText = useIsLargeText();
   const timeZoneLabel = useTimeZoneLabel();
   const width = useCardWidth();
-  const nowMs = useClock((instantMs) => instantMs);
+  const nowMs = useNowMs();
   const interval = useClock(getChartInterval);
 
   const layout = useMemo(

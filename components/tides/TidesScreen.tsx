@@ -31,9 +31,7 @@ export function TidesScreen(): ReactNode {
       onRefresh={() => Promise.all(feeds.map(({ refresh }) => refresh()))}
     >
       {isUnavailable ? (
-        <FeedFallback hasFailed subject="tides and weather">
-          {null}
-        </FeedFallback>
+        <FeedFallback hasFailed subject="tides and weather" />
       ) : (
         <>
           <TideSection tides={tides} />

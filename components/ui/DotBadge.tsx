@@ -10,7 +10,7 @@ interface DotBadgeProps {
   dotColor: ColorToken;
 }
 
-/** A quiet badge with a coloured dot, such as "Live" or a last-updated time. */
+/** A low-emphasis badge with a coloured dot, such as "Live" or a last-updated time. */
 export function DotBadge({ text, dotColor }: DotBadgeProps): ReactNode {
   const palette = usePalette();
   return (

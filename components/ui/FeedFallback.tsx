@@ -10,7 +10,7 @@ interface FeedFallbackProps {
   /** The content in the user's words, in lower case: "ramps", "the forecast". */
   subject: string;
   /** The placeholders to show while loading. */
-  children: ReactNode;
+  children?: ReactNode;
 }
 
 /** Draws the loading and failure states of a feed that has no data yet. */

@@ -2,10 +2,10 @@ import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import type { IconName } from '@/constants/icons';
 import { SPACING } from '@/constants/theme';
-import { AppText } from './AppText';
 import { Button } from './Button';
 import { Card } from './Card';
 import { RowLayout } from './RowLayout';
+import { RowText } from './RowText';
 
 interface NoticeProps {
   icon: IconName;
@@ -19,10 +19,7 @@ export function Notice({ icon, title, message, action }: NoticeProps): ReactNode
   return (
     <Card>
       <RowLayout icon={icon}>
-        <AppText variant="rowTitle">{title}</AppText>
-        <AppText variant="secondary" color="secondary">
-          {message}
-        </AppText>
+        <RowText title={title} subtitle={message} />
       </RowLayout>
       {action && <Button style={styles.button} {...action} />}
     </Card>

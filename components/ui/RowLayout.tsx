@@ -11,7 +11,7 @@ interface RowLayoutProps {
   children: ReactNode;
 }
 
-/** The inside of a list row. At large text the icon gives way and `trailing` moves below. */
+/** The inside of a list row. At large text the icon is hidden and `trailing` moves below. */
 export function RowLayout({ icon, trailing, children }: RowLayoutProps): ReactNode {
   const isLargeText = useIsLargeText();
   return (

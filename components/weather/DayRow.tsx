@@ -36,7 +36,7 @@ export function DayRow({ day, isToday, scale }: DayRowProps): ReactNode {
   const drivingText = useDrivingDayText(date);
   const formatDayName = (pattern: string): string =>
     isToday ? 'Today' : formatCountyDate(date, pattern);
-  const windText = `Wind up to ${formatWindSpeed(day.maxWindMs, units).text}`;
+  const windText = `Wind up to ${formatWindSpeed(day.maxWindMetersPerSecond, units).text}`;
   const temperatureBar = <TemperatureBar range={day} scale={scale} />;
 
   return (

@@ -16,7 +16,7 @@ import {
   formatWindSpeed,
 } from '@/lib/domain/weatherText';
 import { useUnits } from '@/lib/hooks/useUnits';
-import { FrostedTile } from './FrostedTile';
+import { TranslucentTile } from './TranslucentTile';
 import { WindArrow } from './WindArrow';
 
 interface WeatherHeroProps {
@@ -36,14 +36,14 @@ export function WeatherHero({ row, range }: WeatherHeroProps): ReactNode {
 
   const tiles = (
     <TileRow>
-      <FrostedTile
+      <TranslucentTile
         icon="wind"
         value={formatWindSpeed(windMs, units).text}
         caption={`From the ${getCompassPoint(windFromDeg).abbreviation}`}
         label={formatWindLabel(row, units)}
         accessory={<WindArrow windFromDeg={windFromDeg} size={14} color="onScrim" />}
       />
-      <FrostedTile
+      <TranslucentTile
         icon="raindrop"
         value={precipitation.text}
         caption={precipitationCaption}

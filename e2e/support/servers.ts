@@ -9,7 +9,7 @@ import type { FakeFeed } from '@/dev/feed/fakeFeed';
 import { PreviewApp } from './previewApp';
 
 /** Serves `app` on a free loopback port while `run` is pending. */
-async function serveDuring(app: Hono, run: (port: number) => Promise<void>) {
+async function runWithServer(app: Hono, run: (port: number) => Promise<void>) {
   const server = serve({ fetch: app.fetch, hostname: '127.0.0.1', port: 0 }) as Server;
   await once(server, 'listening');
   await run((server.address() as AddressInfo).port);
@@ -26,8 +26,8 @@ function createPreviewHost() {
 
 /** Serves the preview and `feed` while `run` is pending. */
 export function servePreview(page: Page, feed: FakeFeed, run: (app: PreviewApp) => Promise<void>) {
-  return serveDuring(createPreviewHost(), (previewPort) =>
-    serveDuring(feed.app, (feedPort) =>
+  return runWithServer(createPreviewHost(), (previewPort) =>
+    runWithServer(feed.app, (feedPort) =>
       run(new PreviewApp(page, feed, { preview: previewPort, feed: feedPort })),
     ),
   );

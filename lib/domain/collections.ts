@@ -17,3 +17,8 @@ export function groupItems<Item, Key>(
 export function getAdjacentPairs<Item>(items: readonly Item[]): [Item, Item][] {
   return items.slice(1).map((item, index) => [items[index] as Item, item]);
 }
+
+/** Keeps the last item of each id. */
+export function deduplicateById<Item extends { id: string }>(items: Item[]): Item[] {
+  return [...new Map(items.map((item) => [item.id, item])).values()];
+}

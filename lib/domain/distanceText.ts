@@ -1,6 +1,7 @@
 import { getCompassPoint } from './compass';
 import { getBearingDegrees, getDistanceMeters } from './geometry';
 import type { Coordinates, Units } from './models';
+import type { MeasurementText } from './text';
 
 export const METERS_PER_FOOT = 0.3048;
 export const METERS_PER_MILE = 1609.344;
@@ -16,19 +17,12 @@ const LENGTH_UNITS = {
   },
 } as const;
 
-export interface DistanceText {
-  /** For display: "1.2 mi NE". */
-  text: string;
-  /** For a screen reader: "1.2 miles northeast". */
-  spokenText: string;
-}
-
 function insertThousandsSeparators(digits: string): string {
   return digits.replace(/\B(?=(\d{3})+(?!\d))/g, ',');
 }
 
 /** Formats in miles or kilometres, or in feet or metres below a tenth of those. */
-export function formatDistance(distanceMeters: number, units: Units): DistanceText {
+export function formatDistance(distanceMeters: number, units: Units): MeasurementText {
   const { small, large } = LENGTH_UNITS[units];
   const unit = distanceMeters < large.meters / 10 ? small : large;
   const value = insertThousandsSeparators(
@@ -41,7 +35,7 @@ export function formatDistanceAndDirection(
   origin: Coordinates,
   target: Coordinates,
   units: Units,
-): DistanceText {
+): MeasurementText {
   const distanceMeters = getDistanceMeters(origin, target);
   // Coincident points have no bearing.
   if (distanceMeters < 1) return { text: 'Here', spokenText: 'here' };

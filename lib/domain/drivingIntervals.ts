@@ -15,7 +15,7 @@ export interface DrivingDay {
   isFullyPredicted: boolean;
 }
 
-type TideSegment = [TideSample, TideSample];
+type SamplePair = [TideSample, TideSample];
 
 export const DRIVING_ADVICE_CAVEAT = 'Best times follow predicted tides. Signs and staff decide.';
 
@@ -39,7 +39,7 @@ function mergeIntervals(intervals: readonly TimeInterval[]): TimeInterval[] {
 }
 
 /** Returns the part of a segment, if any, in which the level is under the threshold. */
-function findLowLevelPart([first, second]: TideSegment): TimeInterval[] {
+function findLowLevelPart([first, second]: SamplePair): TimeInterval[] {
   const isFirstLow = first.heightFt < DRIVING_TIDE_THRESHOLD_FT;
   const isSecondLow = second.heightFt < DRIVING_TIDE_THRESHOLD_FT;
   if (!isFirstLow && !isSecondLow) return [];

@@ -17,7 +17,7 @@ export interface ForecastDay extends TemperatureRange {
   date: CountyDate;
   condition: WeatherCondition;
   precipMm: number;
-  maxWindMs: number;
+  maxWindMetersPerSecond: number;
 }
 
 /** Returns the most severe condition in `interval`. Among equals, the longest-lasting wins. */
@@ -70,7 +70,7 @@ export function listForecastDays(rows: readonly ForecastRow[], today: CountyDate
       lowC: Math.min(...dayRows.map(({ airTempC }) => airTempC)),
       highC: Math.max(...dayRows.map(({ airTempC }) => airTempC)),
       precipMm: sumPrecipitationMm(rows, date),
-      maxWindMs: Math.max(...dayRows.map(({ windMs }) => windMs)),
+      maxWindMetersPerSecond: Math.max(...dayRows.map(({ windMs }) => windMs)),
     }));
 }
 

@@ -1,4 +1,4 @@
-import { formatClusterLabel, getMarkerAppearance } from './markerAppearance';
+import { getMarkerAppearance } from './markerAppearance';
 import { statusSchema } from './models';
 
 test.each(['icon', 'fillColor'])('each ramp status has its own %s', (field) => {
@@ -21,9 +21,4 @@ test.each([
   ['unknown', undefined],
 ])('a lifeguard station that is %s has the badge %s', (status, expectedIcon) => {
   expect(getMarkerAppearance('lifeguard', { status }).badge?.icon).toBe(expectedIcon);
-});
-
-test('a cluster label counts each type', () => {
-  const features = [{ type: 'restroom' }, { type: 'ramp' }, { type: 'ramp' }];
-  expect(formatClusterLabel(features)).toBe('3 places: 2 vehicle ramps, 1 restroom');
 });

@@ -1,9 +1,8 @@
 import { FEATURE_TYPES } from '@/constants/featureTypes';
 import type { IconName } from '@/constants/icons';
 import type { ColorToken } from '@/constants/theme';
-import type { Feature, FeatureType, Status } from './models';
+import type { FeatureType, Status } from './models';
 import { isRestricted, type StatusReport } from './statusReport';
-import { formatQuantity, joinLabelParts } from './text';
 
 export interface MarkerAppearance {
   icon: IconName;
@@ -41,19 +40,4 @@ export function getMarkerAppearance(type: FeatureType, report: StatusReport): Ma
   const outline = buildOutline(typeIcon, 'text');
   if (status === 'unknown') return outline;
   return { ...outline, badge: { icon: status === 'open' ? 'check' : 'close', color: status } };
-}
-
-/** Counts the types that are present in `features`, in the order of `FEATURE_TYPES`. */
-export function countTypes(features: readonly Feature[]): { type: FeatureType; count: number }[] {
-  return (Object.keys(FEATURE_TYPES) as FeatureType[])
-    .map((type) => ({ type, count: features.filter((feature) => feature.type === type).length }))
-    .filter(({ count }) => count > 0);
-}
-
-/** Returns "3 places: 2 vehicle ramps, 1 restroom". */
-export function formatClusterLabel(features: readonly Feature[]): string {
-  const typeCounts = countTypes(features).map(({ type, count }) =>
-    formatQuantity(count, FEATURE_TYPES[type].label.toLowerCase()),
-  );
-  return `${formatQuantity(features.length, 'place')}: ${joinLabelParts(...typeCounts)}`;
 }

@@ -1,3 +1,4 @@
+import { getCategory } from '@/constants/featureTypes';
 import { hasAmenity } from './amenities';
 import { groupItems } from './collections';
 import { sortByDistance, sortNorthToSouth } from './geometry';
@@ -6,9 +7,7 @@ import type { Camera, Coordinates, Feature } from './models';
 const NEAREST_PARK_COUNT = 3;
 
 export function isParkWithParking(feature: Feature): boolean {
-  return (
-    (feature.type === 'park' || feature.type === 'inletPark') && hasAmenity(feature, 'parking')
-  );
+  return getCategory(feature.type) === 'park' && hasAmenity(feature, 'parking');
 }
 
 const NEARBY_CATEGORIES: ((feature: Feature) => boolean)[] = [
@@ -25,7 +24,7 @@ export function findNearbyFeatures(features: readonly Feature[], origin: Feature
 
 /** Returns a camera in `town`, preferring one that is online. */
 export function findTownCamera(cameras: readonly Camera[], town: string): Camera | undefined {
-  const townCameras = cameras.filter((camera) => camera.town === town);
+  const townCameras = cameras.filter((camera) => camera.town.toLowerCase() === town.toLowerCase());
   return townCameras.find(({ online }) => online) ?? townCameras[0];
 }
 

@@ -22,7 +22,7 @@ export const INITIAL_PLAYBACK_STATE: PlaybackState = {
   isPausedByUser: false,
 };
 
-/** `suspend` records the release of the player. Only a user's pause outlasts it. */
+/** `suspend` records the release of the player. Only a user's pause persists across it. */
 export function reducePlayback(state: PlaybackState, action: PlaybackAction): PlaybackState {
   const { status, connectionId } = state;
   const isActive = status === 'connecting' || status === 'live' || status === 'buffering';

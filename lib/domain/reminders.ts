@@ -2,6 +2,7 @@ import { COUNTY_TIME_ZONE_LABEL } from '@/constants/county';
 import { MINUTE_MS } from '@/constants/intervals';
 import { formatTimeRange } from './countyTime';
 import type { TimeInterval } from './models';
+import { getOverlapMs } from './timeIntervals';
 
 export const REMINDER_LEAD_MINUTES = 30;
 
@@ -31,9 +32,7 @@ export function findReminder(
   reminders: readonly TimeInterval[],
   interval: TimeInterval,
 ): TimeInterval | undefined {
-  return reminders.find(
-    ({ startMs, endMs }) => startMs < interval.endMs && interval.startMs < endMs,
-  );
+  return reminders.find((reminder) => getOverlapMs(reminder, interval) > 0);
 }
 
 export function formatReminder(

@@ -1,6 +1,6 @@
 import type { StatusItem } from './models';
 
-export type KnownStatus = Pick<StatusItem, 'status' | 'reason'>;
+type KnownStatus = Pick<StatusItem, 'status' | 'reason'>;
 
 export interface StatusSnapshot {
   /** The items of the latest poll. A feature that is absent here is unknown. */

@@ -46,7 +46,7 @@ export function formatStatusWithAge(
 }
 
 /** Returns "Flagler Ave is now Closed · High tide". */
-export function formatChange({ feature, report }: FeatureChange): string {
+function formatChange({ feature, report }: FeatureChange): string {
   return `${feature.name} is now ${formatStatus(feature.type, report)}`;
 }
 

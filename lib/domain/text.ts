@@ -1,3 +1,10 @@
+export interface MeasurementText {
+  /** For display: "9 mph". */
+  text: string;
+  /** For a screen reader: "9 miles per hour". */
+  spokenText: string;
+}
+
 type OptionalText = string | false | undefined;
 
 /** Joins the present parts for display: "Vehicle ramp · New Smyrna Beach". */

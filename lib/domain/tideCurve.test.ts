@@ -3,7 +3,7 @@ import { HOUR_MS } from '@/constants/intervals';
 import { buildTideExtreme, buildTidePoint } from '@/dev/testing/forecastBuilders';
 import { buildTideCurve, sliceTideCurve } from './tideCurve';
 
-const formatHour = (hour) => new Date(hour * HOUR_MS).toISOString();
+const buildIsoTime = (hour) => new Date(hour * HOUR_MS).toISOString();
 const getHeights = ({ samples }) => samples.map(({ heightFt }) => heightFt);
 
 function sliceHours(sampleHours, startHour, endHour) {
@@ -16,7 +16,7 @@ function sliceHours(sampleHours, startHour, endHour) {
 }
 
 test('a feed with points gives an exact curve through them', () => {
-  const points = [buildTidePoint(formatHour(0), 1), buildTidePoint(formatHour(1), 2)];
+  const points = [buildTidePoint(buildIsoTime(0), 1), buildTidePoint(buildIsoTime(1), 2)];
   expect(buildTideCurve({ points, extremes: [] })).toMatchObject({
     isApproximate: false,
     samples: [{ heightFt: 1 }, { heightFt: 2 }],
@@ -25,8 +25,8 @@ test('a feed with points gives an exact curve through them', () => {
 
 test('extremes with no points give an approximate cosine curve', () => {
   const extremes = [
-    buildTideExtreme('low', formatHour(0), 0),
-    buildTideExtreme('high', formatHour(6), 4),
+    buildTideExtreme('low', buildIsoTime(0), 0),
+    buildTideExtreme('high', buildIsoTime(6), 4),
   ];
   const { samples, isApproximate } = buildTideCurve({ points: [], extremes });
   expect(isApproximate).toBe(true);
@@ -35,8 +35,8 @@ test('extremes with no points give an approximate cosine curve', () => {
 
 test('two highs with no low between them are not joined', () => {
   const extremes = [
-    buildTideExtreme('high', formatHour(0), 4),
-    buildTideExtreme('high', formatHour(12), 3),
+    buildTideExtreme('high', buildIsoTime(0), 4),
+    buildTideExtreme('high', buildIsoTime(12), 3),
   ];
   expect(getHeights(buildTideCurve({ points: [], extremes }))).toEqual([4, 3]);
 });
@@ -49,8 +49,8 @@ test('an approximate curve rises monotonically from any low to the next high', (
       fc.integer({ min: 1, max: 15 }),
       (lowFt, highFt, hourCount) => {
         const extremes = [
-          buildTideExtreme('low', formatHour(0), lowFt),
-          buildTideExtreme('high', formatHour(hourCount), highFt),
+          buildTideExtreme('low', buildIsoTime(0), lowFt),
+          buildTideExtreme('high', buildIsoTime(hourCount), highFt),
         ];
         const heights = getHeights(buildTideCurve({ points: [], extremes }));
         expect(heights).toEqual([...heights].sort((first, second) => first - second));

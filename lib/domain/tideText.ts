@@ -1,9 +1,9 @@
 import { MINUTE_MS } from '@/constants/intervals';
 import { formatDayAndTime } from './countyTime';
-import { type DistanceText, METERS_PER_FOOT } from './distanceText';
+import { METERS_PER_FOOT } from './distanceText';
 import type { Units } from './models';
 import { formatDecimal } from './numberText';
-import { joinLabelParts } from './text';
+import { joinLabelParts, type MeasurementText } from './text';
 import type { ExtremeSample, TideLevel } from './tidePrediction';
 
 export const EXTREME_WORDS = { high: 'High', low: 'Low' } as const;
@@ -13,7 +13,7 @@ const HEIGHT_UNITS = {
   metric: { perFoot: METERS_PER_FOOT, symbol: 'm', name: 'metres', decimalCount: 2 },
 } as const;
 
-interface TideHeightText extends DistanceText {
+interface TideHeightText extends MeasurementText {
   /** The number without its unit: "−0.8". */
   valueText: string;
 }

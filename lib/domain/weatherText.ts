@@ -6,14 +6,7 @@ import type { ForecastDay, TemperatureRange } from './forecastDays';
 import type { ForecastRow } from './forecastRows';
 import type { Units } from './models';
 import { formatDecimal } from './numberText';
-import { joinLabelParts } from './text';
-
-interface MeasurementText {
-  /** For display: "9 mph". */
-  text: string;
-  /** For a screen reader: "9 miles per hour". */
-  spokenText: string;
-}
+import { joinLabelParts, type MeasurementText } from './text';
 
 export const TEMPERATURE_SCALE_LETTERS = { imperial: 'F', metric: 'C' } as const;
 

@@ -20,7 +20,7 @@ const PARSERS = {
   cameras: parseCameras,
 };
 
-export type FeedName = keyof typeof PARSERS;
+type FeedName = keyof typeof PARSERS;
 
 /** Identifies one feed read, in memory and in storage. `parameter` contains no slash. */
 export type FeedKey = readonly [feedName: FeedName, parameter?: string];
@@ -47,7 +47,7 @@ export async function listCacheKeys(): Promise<string[]> {
   return keys.filter((key) => key.startsWith(CACHE_KEY_PREFIX));
 }
 
-/** Reads each entry separately, so that an unreadable one costs no other. */
+/** Reads each entry separately, so that an unreadable one does not affect the others. */
 export async function readFeedCache(): Promise<CachedRead[]> {
   const keys = await listCacheKeys().catch(() => []);
   const reads = await Promise.all(keys.map((key) => readDisposableJson(key, cacheEntrySchema)));

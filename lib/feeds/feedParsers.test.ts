@@ -40,7 +40,7 @@ describe('a status item', () => {
     expect(parseStatuses([buildStatusItem(overrides), validItem])).toEqual([validItem]);
   });
 
-  test('that is invalid also voids an open duplicate', () => {
+  test('that is invalid also invalidates an open duplicate', () => {
     expect(parseStatuses([buildStatusItem(), buildStatusItem({ status: 'shut' })])).toEqual([]);
   });
 });

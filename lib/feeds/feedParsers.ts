@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { deduplicateById } from '@/lib/domain/collections';
 import {
   type Camera,
   cameraSchema,
@@ -29,11 +30,6 @@ function assertNotEmpty(listName: string, itemCount: number): void {
   if (itemCount === 0) throw new Error(`${listName} has no valid item`);
 }
 
-/** Keeps the last item of each id. */
-function deduplicateById<Item extends { id: string }>(items: Item[]): Item[] {
-  return [...new Map(items.map((item) => [item.id, item])).values()];
-}
-
 /** Sorts by ascending time, and keeps the last item of each instant. */
 function normalizeTimeSeries<Item extends { time: string }>(items: Item[]): Item[] {
   return [...new Map(items.map((item) => [Date.parse(item.time), item]))]
@@ -52,7 +48,7 @@ export function parseFeatureFeed(body: unknown): FeatureFeed {
   return { ...feed, features: deduplicateById(items) };
 }
 
-/** An invalid item also voids the other items of its feature, which it may supersede. */
+/** An invalid item also invalidates the other items of its feature, which it may supersede. */
 export function parseStatuses(body: unknown): StatusItem[] {
   const { items, invalidItemIds } = validateItems('statuses', body, statusItemSchema);
   return items.filter(({ featureId }) => !invalidItemIds.has(featureId));

@@ -20,10 +20,10 @@ export interface CameraPlayback extends PlaybackState {
   camera: Camera | undefined;
   snapshotTimestampMs: number | undefined;
   error: PlaybackError | undefined;
-  /** The address of the current connection. Absent when no player may exist. */
+  /** The URL of the current connection. Absent when no player may exist. */
   streamUrl: string | undefined;
   dispatch: Dispatch<PlaybackAction>;
-  /** Reads the camera list, in case the stream's address changed, and then reconnects. */
+  /** Reads the camera list, in case the stream's URL changed, and then reconnects. */
   retryStream(): Promise<void>;
 }
 
@@ -39,7 +39,7 @@ export function useCameraPlayback(cameraId: string): CameraPlayback {
   const camera = feed.data?.find(({ id }) => id === cameraId);
   const isConnecting = state.status === 'connecting';
   const canStream = isFocused && isForeground && isConnected && camera?.online === true;
-  // A signed address can change on every read of the list, which must not restart playback.
+  // A signed URL can change on every read of the list, which must not restart playback.
   const streamUrl = useLatchedValue(camera?.streamUrl, isConnecting);
 
   useEffect(() => {

@@ -5,3 +5,8 @@ import { useClockStore } from '@/lib/stores/clockStore';
 export function useClock<Value>(selectValue: (nowMs: number) => Value): Value {
   return useClockStore(useShallow(({ nowMs }) => selectValue(nowMs)));
 }
+
+/** Returns the current time, and renders on every tick. */
+export function useNowMs(): number {
+  return useClockStore(({ nowMs }) => nowMs);
+}

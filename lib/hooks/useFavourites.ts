@@ -1,8 +1,9 @@
-import { useEffect, useState } from 'react';
+import { useEffect } from 'react';
 import type { Favourite } from '@/lib/domain/favourites';
 import type { Feature } from '@/lib/domain/models';
 import { syncFeatureFields, useFavouritesStore } from '@/lib/stores/favouritesStore';
 import { useFeatures } from './useFeatures';
+import { useLatchedValue } from './useLatchedValue';
 
 export function useFavourites(): Favourite[] {
   return useFavouritesStore(({ favourites }) => favourites);
@@ -30,9 +31,7 @@ export function useSavedFeature({ featureId }: Favourite): {
  */
 export function useSavedFeatures(favourites: readonly Favourite[]): Feature[] {
   const { data: loadedFeatures } = useFeatures();
-  const [features, setFeatures] = useState(loadedFeatures ?? []);
-  if (loadedFeatures && loadedFeatures !== features) setFeatures(loadedFeatures);
-
+  const features = useLatchedValue(loadedFeatures, loadedFeatures !== undefined) ?? [];
   const featureIds = new Set(favourites.map(({ featureId }) => featureId));
   return features.filter(({ id }) => featureIds.has(id));
 }

@@ -1,4 +1,4 @@
-import { recordFixTimeout, setLocationAccess, useLocationStore } from '@/lib/stores/locationStore';
+import { recordLocationAccess, useLocationStore } from '@/lib/stores/locationStore';
 import { useServices } from './useServices';
 
 export interface LocationGuidance {
@@ -20,7 +20,7 @@ export function useLocationGuidance(): LocationGuidance | undefined {
       message: 'Shoreway uses your location to show distances. It stays on this device.',
       action: {
         title: 'Use my location',
-        onPress: () => locationService.requestAccess().then(setLocationAccess, recordFixTimeout),
+        onPress: () => recordLocationAccess(locationService.requestAccess()),
       },
     };
   }

@@ -2,7 +2,7 @@ import { useEffect } from 'react';
 import { LOCATION_FIX_TIMEOUT_MS } from '@/constants/intervals';
 import {
   recordFixTimeout,
-  setLocationAccess,
+  recordLocationAccess,
   setPosition,
   useLocationStore,
 } from '@/lib/stores/locationStore';
@@ -16,7 +16,7 @@ export function useLocationSync(): void {
   const isGranted = useLocationStore(({ access }) => access === 'granted');
 
   useEffect(() => {
-    if (isForeground) void locationService.getAccess().then(setLocationAccess, recordFixTimeout);
+    if (isForeground) void recordLocationAccess(locationService.getAccess());
   }, [isForeground, locationService]);
 
   useEffect(() => {

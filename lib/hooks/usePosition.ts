@@ -1,6 +1,7 @@
 import { useShallow } from 'zustand/react/shallow';
-import { type DistanceText, formatDistanceAndDirection } from '@/lib/domain/distanceText';
+import { formatDistanceAndDirection } from '@/lib/domain/distanceText';
 import type { Coordinates } from '@/lib/domain/models';
+import type { MeasurementText } from '@/lib/domain/text';
 import { useLocationStore } from '@/lib/stores/locationStore';
 import { useUnits } from './useUnits';
 
@@ -16,7 +17,7 @@ export function usePosition(): Coordinates | undefined {
 export function useDistanceText(
   target: Coordinates,
   origin?: Coordinates,
-): DistanceText | undefined {
+): MeasurementText | undefined {
   const units = useUnits();
   return useLocationStore(
     useShallow(({ position }) => {

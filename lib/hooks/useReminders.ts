@@ -8,8 +8,8 @@ import {
   scheduleReminder,
   useReminderStore,
 } from '@/lib/stores/reminderStore';
-import { useSettingsStore } from '@/lib/stores/settingsStore';
 import { showToast } from '@/lib/stores/toastStore';
+import { useAlertsOn } from './useAlertsOn';
 import { useClock } from './useClock';
 import { useIsForeground } from './useDeviceState';
 import { useEnsureNotificationPermission } from './useNotificationPermission';
@@ -49,7 +49,7 @@ export function useReminders(): Reminders {
 export function useReminderSync(): void {
   const { notificationService } = useServices();
   const isForeground = useIsForeground();
-  const alertsOn = useSettingsStore((settings) => settings.alertsOn);
+  const alertsOn = useAlertsOn();
 
   useEffect(() => {
     if (!isForeground) return;

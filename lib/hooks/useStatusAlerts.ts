@@ -2,7 +2,7 @@ import { getFeaturePath } from '@/lib/domain/featurePath';
 import { type FeatureChange, formatChangeSummary, formatStatus } from '@/lib/domain/statusText';
 import type { LocalNotification } from '@/lib/services/services';
 import { appendToLog } from '@/lib/storage/localLog';
-import { useSettingsStore } from '@/lib/stores/settingsStore';
+import { useAlertsOn } from './useAlertsOn';
 import { useFavourites, useSavedFeatures } from './useFavourites';
 import { useFeatureChanges } from './useFeatureChanges';
 import { useNotificationPermission } from './useNotificationPermission';
@@ -28,7 +28,7 @@ function buildAlert(changes: readonly FeatureChange[]): LocalNotification {
 /** Presents one notification for each poll that changes favourites with an alert. Mount it once. */
 export function useStatusAlerts(): void {
   const { notificationService } = useServices();
-  const alertsOn = useSettingsStore((settings) => settings.alertsOn);
+  const alertsOn = useAlertsOn();
   const features = useSavedFeatures(useFavourites().filter(({ alertOn }) => alertsOn && alertOn));
 
   useFeatureChanges(features, (changes) => {
@@ -40,7 +40,7 @@ export function useStatusAlerts(): void {
 
 /** Returns what prevents every status alert: the app's setting, the system's permission or nothing. */
 export function useAlertBlocker(): 'setting' | 'permission' | undefined {
-  const alertsOn = useSettingsStore((settings) => settings.alertsOn);
+  const alertsOn = useAlertsOn();
   const permission = useNotificationPermission();
   if (!alertsOn) return 'setting';
   return permission === 'granted' ? undefined : 'permission';

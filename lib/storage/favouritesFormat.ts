@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { deduplicateById } from '@/lib/domain/collections';
 import { type Favourite, favouriteSchema, renumberFavourites } from '@/lib/domain/favourites';
 import { FAVOURITES_KEY } from './storageKeys';
 import type { ParsedUserData, UserDataFormat } from './userData';
@@ -12,7 +13,7 @@ const envelopeSchema = z
 function parseFavourites(stored: unknown): ParsedUserData<Favourite[]> {
   const { version, favourites: items } = envelopeSchema.parse(stored);
   const validItems = items.flatMap((item) => favouriteSchema.safeParse(item).data ?? []);
-  const uniqueItems = [...new Map(validItems.map((item) => [item.id, item])).values()];
+  const uniqueItems = deduplicateById(validItems);
   return {
     value: renumberFavourites(uniqueItems.sort((first, second) => first.order - second.order)),
     isIntact: version === FORMAT_VERSION && uniqueItems.length === items.length,

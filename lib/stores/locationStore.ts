@@ -1,6 +1,7 @@
 import { create } from 'zustand';
 import type { Coordinates } from '@/lib/domain/models';
 import type { LocationAccess } from '@/lib/services/services';
+import { appendToLog } from '@/lib/storage/localLog';
 
 interface LocationState {
   /** Undefined until the first check ends. */
@@ -12,8 +13,15 @@ interface LocationState {
 
 export const useLocationStore = create<LocationState>(() => ({ hasFixTimedOut: false }));
 
-export function setLocationAccess(access: LocationAccess): void {
-  useLocationStore.setState(access === 'granted' ? { access } : { access, position: undefined });
+/** Stores the result of an access check or prompt. A rejection is logged and leaves no position. */
+export async function recordLocationAccess(pendingAccess: Promise<LocationAccess>): Promise<void> {
+  try {
+    const access = await pendingAccess;
+    useLocationStore.setState(access === 'granted' ? { access } : { access, position: undefined });
+  } catch (error) {
+    appendToLog([`Location permission request failed: ${String(error)}`]);
+    recordFixTimeout();
+  }
 }
 
 export function setPosition(position: Coordinates): void {

@@ -13,7 +13,7 @@ function getLocaleUnits(): Units {
   return getLocales()[0].measurementSystem === 'metric' ? 'metric' : 'imperial';
 }
 
-/** An absent or invalid field takes its default and costs no other field. */
+/** An absent or invalid field takes its default and does not affect the others. */
 const settingsSchema = z.object({
   units: z.enum(['imperial', 'metric']).catch(getLocaleUnits),
   alertsOn: z.boolean().catch(true),

@@ -6,7 +6,7 @@ import { IconText } from '@/components/ui/IconText';
 import type { IconName } from '@/constants/icons';
 import { OVERLAYS, RADII, SPACING } from '@/constants/theme';
 
-interface FrostedTileProps {
+interface TranslucentTileProps {
   icon: IconName;
   value: string;
   caption: string;
@@ -17,13 +17,13 @@ interface FrostedTileProps {
 }
 
 /** One figure and its caption on a translucent panel, for use over an illustration. */
-export function FrostedTile({
+export function TranslucentTile({
   icon,
   value,
   caption,
   label,
   accessory,
-}: FrostedTileProps): ReactNode {
+}: TranslucentTileProps): ReactNode {
   return (
     <View accessible role="group" aria-label={label} style={styles.tile}>
       <LinearGradient
