@@ -51,7 +51,7 @@ export function CameraTile({ camera, snapshotTimestampMs }: CameraTileProps): Re
               <View style={styles.fallback}>
                 <Icon name="imageOff" size={26} color="secondary" />
                 <AppText variant="caption" color="secondary" align="center">
-                  No snapshot
+                  No picture
                 </AppText>
               </View>
             }

@@ -106,7 +106,7 @@ describe('snapshots', () => {
   test('a placeholder replaces a snapshot that fails', async () => {
     await launchApp('/cameras');
     failFirstSnapshot();
-    expect(screen.getByRole('button', { name: /^North Shore/ })).toHaveTextContent(/No snapshot/);
+    expect(screen.getByRole('button', { name: /^North Shore/ })).toHaveTextContent(/No picture/);
     expect(getSnapshotUrls()).toHaveLength(5);
   });
 

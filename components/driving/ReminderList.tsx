@@ -23,7 +23,7 @@ export function ReminderList(): ReactNode {
     return (
       <ReminderLine
         icon="bellOff"
-        text="Reminders need alerts, which are off."
+        text="Reminders need status alerts."
         action={{
           title: 'Turn on',
           label: 'Turn on alerts',

@@ -26,7 +26,7 @@ interface RampSuggestionProps {
 export function RampSuggestion({ ramp, origin }: RampSuggestionProps): ReactNode {
   const { report, age, distance, statusLabel } = useFeatureSummary(ramp, origin);
   const openDirections = useDirections(ramp);
-  const caption = usePollFreshness().isLive ? 'Nearest open ramp' : 'Nearest at last update';
+  const caption = usePollFreshness().isLive ? 'Nearest open ramp' : 'Was open at last update';
   const label = joinLabelParts(caption, ramp.name, statusLabel, distance?.spokenText);
 
   return (

@@ -22,8 +22,9 @@ export function RampsScreen(): ReactNode {
       <ScrollScreen>
         <FeedFallback hasFailed={hasFailed} subject="ramps">
           <Placeholder height={104} />
+          <Placeholder height={58} />
           <Placeholder height={78} />
-          <PlaceholderRows rowCount={7} />
+          <PlaceholderRows rowCount={6} />
         </FeedFallback>
       </ScrollScreen>
     );

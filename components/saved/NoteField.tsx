@@ -67,7 +67,7 @@ const styles = StyleSheet.create({
   field: { gap: SPACING.sm },
   input: {
     ...TYPOGRAPHY.body.style,
-    minHeight: 110,
+    minHeight: 134,
     padding: SPACING.md,
     borderWidth: 1.5,
     borderRadius: RADII.card,

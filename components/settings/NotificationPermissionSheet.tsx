@@ -38,7 +38,7 @@ export function NotificationPermissionSheet(): ReactNode {
       {isRefused ? (
         <EmptyState
           icon="bellOff"
-          title="Turn them on in Settings"
+          title="Notifications are off"
           message="Notifications are off for Shoreway. Allow them to get status alerts and drive reminders."
           action={{ title: 'Open Settings', onPress: openSystemSettings }}
         />

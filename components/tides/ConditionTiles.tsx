@@ -14,7 +14,7 @@ import {
   listNextExtremes,
   type TideLevel,
 } from '@/lib/domain/tidePrediction';
-import { formatTideHeight, formatTideTrend } from '@/lib/domain/tideText';
+import { EXTREME_WORDS, formatTideHeight, formatTideTrend } from '@/lib/domain/tideText';
 import { formatTemperature, TEMPERATURE_SCALE_LETTERS } from '@/lib/domain/weatherText';
 import { useBeachTides } from '@/lib/hooks/useBeachTides';
 import { useClock } from '@/lib/hooks/useClock';
@@ -45,7 +45,10 @@ function buildExtremeTile(extremes: readonly ExtremeSample[], nowMs: number): St
   return {
     icon: `${extreme.kind}Tide`,
     value: formatClockTime(extreme.timeMs),
-    caption: `${date === today ? 'Next' : formatDayLabel(date, today)} ${extreme.kind}`,
+    caption:
+      date === today
+        ? `Next ${extreme.kind}`
+        : `${EXTREME_WORDS[extreme.kind]} on ${formatDayLabel(date, today)}`,
   };
 }
 

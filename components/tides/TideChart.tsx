@@ -57,7 +57,7 @@ export function TideChart({ prediction }: { prediction: TidePrediction }): React
     />
   );
   const footnote = joinDisplayParts(
-    prediction.isApproximate && 'Approximate curve',
+    prediction.isApproximate && 'Approximate between highs and lows',
     timeZoneLabel && `Shown in ${timeZoneLabel}`,
   );
 

@@ -38,7 +38,7 @@ export function TideSection({ tides }: { tides: StationTides }): ReactNode {
           <EmptyState
             icon="stale"
             title="Tides are out of date"
-            message="The last tide times on this phone have passed."
+            message="The last tide times on this device have passed."
             action={{ title: 'Try again', icon: 'refresh', onPress: refresh }}
           />
         ) : (

@@ -75,7 +75,7 @@ describe('with extremes and no points', () => {
 
   test('the curve is labelled approximate', async () => {
     await launchWithExtremes('2027-01-09T09:00-05:00', extremes);
-    expect(screen.getByText(/Approximate curve/)).toBeOnTheScreen();
+    expect(screen.getByText(/Approximate between highs and lows/)).toBeOnTheScreen();
   });
 
   test('there is no current height before the first extreme', async () => {

@@ -32,7 +32,7 @@ export function ForecastCards({
         <Notice
           icon="stale"
           title="No current weather"
-          message="The last forecast on this phone doesn’t cover this hour."
+          message="The last forecast on this device doesn’t cover this hour."
           action={{ title: 'Try again', onPress: onRetry }}
         />
       )}

@@ -19,7 +19,7 @@ defineScreenStates('cameras', [
     async open(app, page) {
       await page.route(/(north-shore|dunlawton)\/snapshot/, (route) => route.abort());
       await app.open('/cameras');
-      await page.getByText('No snapshot').first().waitFor();
+      await page.getByText('No picture').first().waitFor();
     },
   },
   {

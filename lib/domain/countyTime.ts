@@ -80,7 +80,10 @@ export function formatDayAndTime(instantMs: number, nowMs: number): string {
   const date = getCountyDate(instantMs);
   const today = getCountyDate(nowMs);
   const time = formatClockTime(instantMs);
-  return date === today ? time : `${formatDayLabel(date, today)} ${time}`;
+  if (date === today) return time;
+  const dayLabel = formatDayLabel(date, today);
+  // A comma separates two numbers: "Jan 9, 9:41 AM".
+  return `${dayLabel}${/\d$/.test(dayLabel) ? ',' : ''} ${time}`;
 }
 
 export function isDeviceOnCountyTime(nowMs: number): boolean {

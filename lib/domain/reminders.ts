@@ -41,6 +41,6 @@ export function formatReminder(
 ): { title: string; body: string } {
   return {
     title: `Best time to drive: ${formatTimeRange(interval)} ${COUNTY_TIME_ZONE_LABEL}`,
-    body: `Low water is predicted. Check the status of ${rampName} before you go.`,
+    body: `Low tide is predicted. Check the status of ${rampName} before you go.`,
   };
 }

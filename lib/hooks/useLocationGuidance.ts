@@ -27,14 +27,14 @@ export function useLocationGuidance(): LocationGuidance | undefined {
   if (access === 'denied') {
     return {
       title: 'Location is off for Shoreway',
-      message: 'To see distances, allow location for Shoreway in Settings.',
+      message: 'To see distances, allow location for Shoreway in your device’s Settings.',
       action: settingsAction,
     };
   }
   if (access === 'servicesOff') {
     return {
       title: 'Location services are off',
-      message: 'To see distances, turn on location services for this device in Settings.',
+      message: 'To see distances, turn on location services in your device’s Settings.',
       action: settingsAction,
     };
   }
