@@ -1,10 +1,6 @@
 import { expect, test } from './support/fixtures';
 
-test('a ramp closed on the control page changes alone and is announced', async ({
-  app,
-  page,
-  context,
-}) => {
+test('a poll that closes one ramp changes that row alone', async ({ app, page }) => {
   await app.open('/ramps');
   await page.getByRole('button', { name: /^Granada Blvd, Open/ }).waitFor();
   const changedRows = await page.evaluateHandle(() => {
@@ -21,6 +17,20 @@ test('a ramp closed on the control page changes alone and is announced', async (
     return names;
   });
 
+  app.feed.county.setStatus('NS-118', 'closed');
+  await app.advanceToNextPoll();
+
+  await expect(page.getByRole('button', { name: /^3rd Ave, Closed/ })).toBeVisible();
+  expect(await changedRows.evaluate((names) => [...names])).toEqual(['3rd Ave']);
+});
+
+test('a ramp closed on the control page is announced after 60 s', async ({
+  app,
+  page,
+  context,
+}) => {
+  await app.open('/ramps');
+  await page.getByText('Checked just now').waitFor();
   const controlPage = await context.newPage();
   await controlPage.goto(`http://127.0.0.1:${app.ports.feed}/control`);
   const statusForm = controlPage.getByRole('form', { name: 'Status' });
@@ -28,10 +38,7 @@ test('a ramp closed on the control page changes alone and is announced', async (
   await statusForm.getByRole('button', { name: 'Set status' }).click();
   await expect(statusForm).toContainText('3rd Ave (Closed)');
   await app.advanceToNextPoll();
-
-  await expect(page.getByRole('button', { name: /^3rd Ave, Closed/ })).toBeVisible();
   await expect(app.getAnnouncements()).toHaveText(['3rd Ave is now Closed']);
-  expect(await changedRows.evaluate((names) => [...names])).toEqual(['3rd Ave']);
 });
 
 for (const [reducedMotion, isAnimationExpected] of [

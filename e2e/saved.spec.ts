@@ -50,20 +50,18 @@ test('a new user saves a ramp, allows alerts and follows one to the ramp', async
   app,
   page,
 }) => {
-  const pressButton = (name: string | RegExp) =>
-    page.getByRole('button', { name, exact: true }).click();
   await app.open(`/feature/${FLAGLER.featureId}`, { notifications: 'undetermined' });
-  await pressButton('Save');
-  await pressButton(/^Edit Flagler Ave/);
+  await app.pressButton('Save');
+  await app.pressButton(/^Edit Flagler Ave/);
   await page.getByRole('switch').click();
-  await pressButton('Continue');
+  await app.pressButton('Continue');
   await expect(page.getByRole('switch')).toBeChecked();
-  await pressButton('Done');
-  await pressButton('Back');
+  await app.pressButton('Done');
+  await app.pressButton('Back');
 
   app.feed.county.setStatus(FLAGLER.featureId, 'closed', 'Soft sand');
   await app.advanceToNextPoll();
-  await pressButton(/Now Closed · Soft sand/);
+  await app.pressButton(/Now Closed · Soft sand/);
   await expect(page.getByRole('heading', { name: 'Flagler Ave' })).toBeVisible();
 });
 

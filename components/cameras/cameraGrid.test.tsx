@@ -17,9 +17,7 @@ import { createTestDevice } from '@/dev/testing/testDevice';
 const getTileLabels = () => getButtonLabels(/, (Online|Offline)$/);
 
 function launchWithCameras(cameras: unknown[]) {
-  const device = createTestDevice();
-  device.feed.bodyOverrides.set('cameras', cameras);
-  return launchApp('/cameras', device);
+  return launchApp('/cameras', createTestDevice({ bodyOverrides: { cameras: cameras } }));
 }
 
 function failFirstSnapshot() {

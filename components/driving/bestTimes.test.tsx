@@ -1,7 +1,9 @@
 import { act, screen } from '@testing-library/react-native';
 import { pressButton, pressControl } from '@/dev/testing/interactions';
 import { advanceTime, launchApp, relaunchApp, setAppState } from '@/dev/testing/launchApp';
+import { seedSettings } from '@/dev/testing/storageHelpers';
 import { createTestDevice } from '@/dev/testing/testDevice';
+import { NIGHT_INSTANT } from '@/dev/testing/testInstant';
 import { getCountyInstant } from '@/lib/domain/countyTime';
 import { saveSettings } from '@/lib/stores/settingsStore';
 
@@ -50,7 +52,7 @@ describe('best times', () => {
   test.each([RAMP_PATH, '/ramps'])(
     '%s reads the default station when another is selected',
     async (route) => {
-      await saveSettings({ tideStationId: '8721164' });
+      await seedSettings({ tideStationId: '8721164' });
       const { feed } = await launchApp(route);
       expect(feed.requestPaths.filter((path) => path.startsWith('/tides'))).toEqual([
         '/tides/8721120',
@@ -59,7 +61,7 @@ describe('best times', () => {
   );
 
   test('an evening says that today has none left', async () => {
-    await launchApp(RAMP_PATH, createTestDevice({ now: '2027-01-10T02:00:00Z' }));
+    await launchApp(RAMP_PATH, createTestDevice({ now: NIGHT_INSTANT }));
     expect(screen.getByText('None left today')).toBeOnTheScreen();
   });
 
@@ -100,7 +102,7 @@ describe('a reminder', () => {
   });
 
   test('can be set again after "Turn on alerts"', async () => {
-    await saveSettings({ alertsOn: false });
+    await seedSettings({ alertsOn: false });
     await launchApp(RAMP_PATH);
     expect(screen.getByRole('checkbox', { name: SUNDAY_TOGGLE_NAME })).toBeDisabled();
     await pressButton('Turn on alerts');

@@ -3,8 +3,7 @@ import { MINUTE_MS } from '@/constants/intervals';
 import { pressButton } from '@/dev/testing/interactions';
 import { advanceTime, launchApp } from '@/dev/testing/launchApp';
 import { createTestDevice } from '@/dev/testing/testDevice';
-
-const NIGHT_INSTANT = '2027-01-10T02:00:00Z';
+import { NIGHT_INSTANT } from '@/dev/testing/testInstant';
 
 describe('facts', () => {
   test.each([

@@ -10,8 +10,6 @@ import {
 import { emitMapReady, launchMap } from '@/dev/testing/launchMap';
 import { createTestDevice } from '@/dev/testing/testDevice';
 
-jest.mock('react-native-maps/src/specs/NativeAirMapsModule', () => ({}));
-
 async function launchList(device = createTestDevice()) {
   await launchApp('/', device);
   await pressButton('Show list');

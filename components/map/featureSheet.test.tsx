@@ -10,8 +10,7 @@ import {
   pressMarker,
 } from '@/dev/testing/launchMap';
 import { createTestDevice } from '@/dev/testing/testDevice';
-
-jest.mock('react-native-maps/src/specs/NativeAirMapsModule', () => ({}));
+import { NIGHT_INSTANT } from '@/dev/testing/testInstant';
 
 async function openSheet(featureId, device = createTestDevice()) {
   await launchMap(device);
@@ -53,7 +52,7 @@ describe('content', () => {
   });
 
   test('outside driving hours a ramp shows the next opening beside its status', async () => {
-    await openSheet('NS-110', createTestDevice({ now: '2027-01-10T02:00:00Z' }));
+    await openSheet('NS-110', createTestDevice({ now: NIGHT_INSTANT }));
     expect(screen.getByLabelText('Flagler Ave')).toHaveTextContent(
       /Open.*Outside driving hours.*Driving starts tomorrow at 7:19 AM/,
     );

@@ -16,8 +16,6 @@ import {
 import { createTestDevice } from '@/dev/testing/testDevice';
 import { saveSettings } from '@/lib/stores/settingsStore';
 
-jest.mock('react-native-maps/src/specs/NativeAirMapsModule', () => ({}));
-
 const getMarkers = () => screen.UNSAFE_queryAllByType(Marker);
 const getMarker = (name) =>
   getMarkers().find(({ props }) => props.accessibilityLabel.startsWith(name));

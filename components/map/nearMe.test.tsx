@@ -4,8 +4,6 @@ import { advanceTime } from '@/dev/testing/launchApp';
 import { completeCameraMove, getNativeMap, launchMap } from '@/dev/testing/launchMap';
 import { createTestDevice } from '@/dev/testing/testDevice';
 
-jest.mock('react-native-maps/src/specs/NativeAirMapsModule', () => ({}));
-
 const USER_CENTER = { latitude: 29.0326, longitude: -80.9097 };
 const COAST_CENTER = { latitude: expect.closeTo(29.17), longitude: expect.closeTo(-80.96) };
 

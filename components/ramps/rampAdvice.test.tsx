@@ -2,8 +2,7 @@ import { screen } from '@testing-library/react-native';
 import { pressButton, pressControl } from '@/dev/testing/interactions';
 import { launchApp } from '@/dev/testing/launchApp';
 import { createTestDevice } from '@/dev/testing/testDevice';
-
-const NIGHT_INSTANT = '2027-01-10T02:00:00Z';
+import { NIGHT_INSTANT } from '@/dev/testing/testInstant';
 
 function launchWithAllRampsClosed(options = {}) {
   const device = createTestDevice(options);
@@ -47,9 +46,7 @@ describe('the hero', () => {
   });
 
   test('gives no count when no status is known', async () => {
-    const device = createTestDevice();
-    device.feed.faults.set('statuses', 'refusing');
-    await launchApp('/ramps', device);
+    await launchApp('/ramps', createTestDevice({ faults: { statuses: 'refusing' } }));
     expect(screen.getByRole('heading', { name: 'Status unknown' })).toBeOnTheScreen();
   });
 });

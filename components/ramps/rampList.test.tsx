@@ -73,6 +73,13 @@ describe('without a position', () => {
     expect(screen.getByRole('button', { name: /^Flagler Ave.*1\.0 miles/ })).toBeOnTheScreen();
   });
 
+  test('a refused prompt leads to "Open Settings"', async () => {
+    const { location } = await launchApp('/ramps', createTestDevice({ location: 'undetermined' }));
+    location.promptResult = 'denied';
+    await pressButton('Use my location');
+    expect(screen.getByRole('button', { name: 'Open Settings' })).toBeOnTheScreen();
+  });
+
   test('location services that are off get their own explanation', async () => {
     await launchApp('/ramps', createTestDevice({ location: 'servicesOff' }));
     expect(screen.getByText('Location services are off')).toBeOnTheScreen();

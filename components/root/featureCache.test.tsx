@@ -3,7 +3,6 @@ import { screen } from '@testing-library/react-native';
 import { HOUR_MS } from '@/constants/intervals';
 import { launchApp, pullToRefresh, relaunchApp, setAppState } from '@/dev/testing/launchApp';
 import { createTestDevice } from '@/dev/testing/testDevice';
-import { TEST_INSTANT } from '@/dev/testing/testInstant';
 import { CACHE_KEY_PREFIX } from '@/lib/storage/storageKeys';
 
 test.each([
@@ -42,13 +41,7 @@ test('a failed version check reloads nothing and reports nothing', async () => {
 test('a lost status cache does not bring back the feature feed’s Open', async () => {
   const device = createTestDevice();
   const { county, faults } = device.feed;
-  county.setFeatures(
-    county.features.map((feature) => ({
-      ...feature,
-      status: 'open',
-      statusUpdatedAt: TEST_INSTANT,
-    })),
-  );
+  county.setFeatureFeedStatuses('open');
   await launchApp('/ramps', device);
   await AsyncStorage.setItem(`${CACHE_KEY_PREFIX}statuses`, '{');
   faults.set('statuses', 'refusing');

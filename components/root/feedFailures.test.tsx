@@ -95,9 +95,7 @@ describe('the toast', () => {
 
 describe('with no cache', () => {
   test('a slow feed shows placeholders', async () => {
-    const device = createTestDevice();
-    device.feed.faults.set('features', 'slow');
-    await launchApp('/ramps', device);
+    await launchApp('/ramps', createTestDevice({ faults: { features: 'slow' } }));
     expect(screen.getByRole('progressbar', { name: 'Loading ramps' })).toBeOnTheScreen();
   });
 

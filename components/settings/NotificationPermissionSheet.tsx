@@ -39,7 +39,7 @@ export function NotificationPermissionSheet(): ReactNode {
         <EmptyState
           icon="bellOff"
           title="Notifications are off"
-          message="Notifications are off for Shoreway. Allow them to get status alerts and drive reminders."
+          message="Allow them for Shoreway in your device’s Settings to get status alerts and drive reminders."
           action={{ title: 'Open Settings', onPress: openSystemSettings }}
         />
       ) : (

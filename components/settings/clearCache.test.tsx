@@ -8,7 +8,6 @@ import { relaunchApp } from '@/dev/testing/launchApp';
 import { launchSaved } from '@/dev/testing/savedHelpers';
 import { seedSettings } from '@/dev/testing/storageHelpers';
 import { createTestDevice } from '@/dev/testing/testDevice';
-import { TEST_INSTANT } from '@/dev/testing/testInstant';
 import { FAVOURITES_KEY, LAST_STATUS_KEY, LOG_KEY, SETTINGS_KEY } from '@/lib/storage/storageKeys';
 
 const clearDiskCache = jest.spyOn(Image, 'clearDiskCache').mockResolvedValue(true);
@@ -85,13 +84,7 @@ describe('when the status feed fails and the feature feed says open', () => {
   async function clearDuringStatusOutage() {
     const device = createTestDevice();
     const { county, faults } = device.feed;
-    county.setFeatures(
-      county.features.map((feature) => ({
-        ...feature,
-        status: 'open',
-        statusUpdatedAt: TEST_INSTANT,
-      })),
-    );
+    county.setFeatureFeedStatuses('open');
     await launchSaved([FLAGLER], device);
     faults.set('statuses', 'refusing');
     await clearCacheFromSaved();

@@ -16,13 +16,11 @@ test('Ramps shows the tide, its next extreme and the weather', async () => {
 
 test('an extreme after midnight has its day', async () => {
   await launchApp('/ramps', createTestDevice({ now: '2027-01-09T23:50-05:00' }));
-  expect(screen.getByRole('button', { name: 'Sun low, 2:57 AM' })).toBeOnTheScreen();
+  expect(screen.getByRole('button', { name: 'Low on Sun, 2:57 AM' })).toBeOnTheScreen();
 });
 
 test('a tile with no data says so', async () => {
-  const device = createTestDevice();
-  device.feed.faults.set('tides', 'refusing');
-  await launchApp('/ramps', device);
+  await launchApp('/ramps', createTestDevice({ faults: { tides: 'refusing' } }));
   expect(getTileLabels()).toEqual([
     'Tide, not available',
     'Next tide, not available',

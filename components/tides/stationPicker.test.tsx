@@ -3,17 +3,18 @@ import { DEFAULT_TIDE_STATION_ID } from '@/constants/county';
 import { predictTides } from '@/dev/feed/tides';
 import { pressButton, pressControl } from '@/dev/testing/interactions';
 import { advanceTime, launchApp, relaunchApp } from '@/dev/testing/launchApp';
+import { seedSettings } from '@/dev/testing/storageHelpers';
 import { createTestDevice } from '@/dev/testing/testDevice';
 import { TEST_INSTANT } from '@/dev/testing/testInstant';
-import { saveSettings } from '@/lib/stores/settingsStore';
 
 const DEFAULT_TIDES = predictTides(DEFAULT_TIDE_STATION_ID, Date.parse(TEST_INSTANT));
 const REMOVED_STATION = { id: 'removed', name: 'Old Pier', lat: 29.2, lon: -81 };
 
 function launchWithStations(stations) {
-  const device = createTestDevice();
-  device.feed.bodyOverrides.set('tides', { ...DEFAULT_TIDES, stations });
-  return launchApp('/tides', device);
+  return launchApp(
+    '/tides',
+    createTestDevice({ bodyOverrides: { tides: { ...DEFAULT_TIDES, stations } } }),
+  );
 }
 
 async function selectStation(name) {
@@ -63,13 +64,13 @@ test('a station that fails to load can be changed back', async () => {
 
 describe('a saved station that is no longer offered', () => {
   test('falls back to the default when the feed omits it', async () => {
-    await saveSettings({ tideStationId: '8721164' });
+    await seedSettings({ tideStationId: '8721164' });
     await launchWithStations(DEFAULT_TIDES.stations.slice(0, 2));
     expectChartOf('Daytona Beach Shores');
   });
 
   test('falls back to the default when it answers 404', async () => {
-    await saveSettings({ tideStationId: REMOVED_STATION.id });
+    await seedSettings({ tideStationId: REMOVED_STATION.id });
     await launchApp('/tides');
     expectChartOf('Daytona Beach Shores');
   });
@@ -82,7 +83,7 @@ describe('a saved station that is no longer offered', () => {
   });
 
   test('is not requested again', async () => {
-    await saveSettings({ tideStationId: REMOVED_STATION.id });
+    await seedSettings({ tideStationId: REMOVED_STATION.id });
     const { feed } = await launchApp('/tides');
     await advanceTime(120_000);
     expect(feed.countRequests('/tides/removed')).toBe(1);

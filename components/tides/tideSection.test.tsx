@@ -1,16 +1,14 @@
 import { screen } from '@testing-library/react-native';
 import { buildTideExtreme } from '@/dev/testing/forecastBuilders';
 import { advanceTime, launchApp } from '@/dev/testing/launchApp';
+import { seedSettings } from '@/dev/testing/storageHelpers';
 import { createTestDevice } from '@/dev/testing/testDevice';
-import { saveSettings } from '@/lib/stores/settingsStore';
 
 const getExtremeLabels = () =>
   screen.getAllByLabelText(/^(High|Low) tide/).map(({ props }) => props['aria-label']);
 
 function launchWithExtremes(now, extremes) {
-  const device = createTestDevice({ now });
-  device.feed.bodyOverrides.set('tides', { extremes });
-  return launchApp('/tides', device);
+  return launchApp('/tides', createTestDevice({ now, bodyOverrides: { tides: { extremes } } }));
 }
 
 test('the station and its chart come before the details and the weather', async () => {
@@ -34,7 +32,7 @@ test('the time to the next extreme counts down', async () => {
 });
 
 test('metric units give heights in metres', async () => {
-  await saveSettings({ units: 'metric' });
+  await seedSettings({ units: 'metric' });
   await launchApp('/tides');
   expect(screen.getAllByText(/^−?\d\.\d\d m$/)).toHaveLength(5);
 });

@@ -7,9 +7,7 @@ const queryChart = () => screen.queryByRole('img', { name: /tide chart/ });
 const queryCurrentWeather = () => screen.queryByRole('heading', { name: /^Current weather/ });
 
 function launchWithFault(endpoint, fault) {
-  const device = createTestDevice();
-  device.feed.faults.set(endpoint, fault);
-  return launchApp('/tides', device);
+  return launchApp('/tides', createTestDevice({ faults: { [endpoint]: fault } }));
 }
 
 /** Loads both feeds at 6 AM on 9 January, and relaunches at `instant`. */

@@ -5,6 +5,12 @@ import statusFixtures from './fixtures/statuses.json' with { type: 'json' };
 
 export const FIXTURE_FEATURES = featureFixtures as Feature[];
 
+export function getFixtureFeature(featureId: string): Feature {
+  const feature = FIXTURE_FEATURES.find(({ id }) => id === featureId);
+  if (!feature) throw new Error(`No fixture feature has the id ${featureId}`);
+  return feature;
+}
+
 /** The features and statuses that the fake county publishes, with the edits that staff can make. */
 export class CountyState {
   features: Feature[] = FIXTURE_FEATURES;
@@ -41,6 +47,12 @@ export class CountyState {
   setFeatures(features: Feature[]): void {
     this.features = features;
     this.version += 1;
+  }
+
+  /** Gives every feature `status` in the feature feed. The status feed is unchanged. */
+  setFeatureFeedStatuses(status: Status): void {
+    const statusUpdatedAt = new Date(this.getNowMs()).toISOString();
+    this.setFeatures(this.features.map((feature) => ({ ...feature, status, statusUpdatedAt })));
   }
 
   removeFeature(featureId: string): void {

@@ -1,6 +1,6 @@
 import { type Favourite, getFeatureFields } from '@/lib/domain/favourites';
 import { TEST_INSTANT } from './testInstant';
-import { FIXTURE_FEATURES } from '../feed/countyState';
+import { getFixtureFeature } from '../feed/countyState';
 
 export type FavouriteSeed = Pick<Favourite, 'featureId'> & Partial<Favourite>;
 
@@ -11,8 +11,7 @@ export const SUN_SPLASH = { featureId: 'sun-splash-park' };
 /** Builds one favourite for each seed, in order, from the fake county's features. */
 export function buildFavourites(seeds: readonly FavouriteSeed[]): Favourite[] {
   return seeds.map((seed, order) => {
-    const feature = FIXTURE_FEATURES.find(({ id }) => id === seed.featureId);
-    if (!feature) throw new Error(`No fixture feature has the id ${seed.featureId}`);
+    const feature = getFixtureFeature(seed.featureId);
     return {
       id: `00000000-0000-4000-8000-${String(order).padStart(12, '0')}`,
       ...getFeatureFields(feature),

@@ -3,7 +3,7 @@ import { act, fireEvent, screen } from '@testing-library/react-native';
 import MapView, { type Region } from 'react-native-maps';
 import { advanceTime, launchApp } from './launchApp';
 import { createTestDevice, type TestDevice } from './testDevice';
-import { FIXTURE_FEATURES } from '../feed/countyState';
+import { getFixtureFeature } from '../feed/countyState';
 
 const FRAME_DURATION_MS = 17;
 /** The span of a region in which no markers cluster. */
@@ -23,7 +23,7 @@ function emitRegionChange(region: Region): void {
   getNativeMap().props.onRegionChangeComplete?.(region, {});
 }
 
-/** Launches the Map tab on the phone's `MapCanvas`. The caller mocks `NativeAirMapsModule`. */
+/** Launches the Map tab on the phone's `MapCanvas`. */
 export async function launchMap(device: TestDevice = createTestDevice()): Promise<TestDevice> {
   // A native map reports the region that it shows, which is taller than the requested one.
   jest
@@ -45,8 +45,7 @@ export async function completeCameraMove(): Promise<Region | undefined> {
 
 /** Simulates gestures that end at street level, centred on the fixture with `featureId`. */
 export async function panToFeature(featureId: string): Promise<void> {
-  const feature = FIXTURE_FEATURES.find(({ id }) => id === featureId);
-  if (!feature) throw new Error(`No fixture has featureId ${featureId}`);
+  const feature = getFixtureFeature(featureId);
   act(() =>
     emitRegionChange({
       latitude: feature.lat,

@@ -18,6 +18,7 @@ jest.mock('expo-localization', () => ({
 }));
 
 jest.mock('expo-video', () => require('./fakeExpoVideo'));
+jest.mock('react-native-maps/src/specs/NativeAirMapsModule', () => ({}));
 jest.mock('expo-crypto', () => ({ randomUUID: require('node:crypto').randomUUID }));
 
 // The stores are real; this only registers them for `resetStores`.

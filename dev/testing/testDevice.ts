@@ -6,12 +6,15 @@ import { FakeLocationService, type FakeLocationState } from '../fakes/fakeLocati
 import { FakeNetworkService } from '../fakes/fakeNetworkService';
 import { FakeNotificationService } from '../fakes/fakeNotificationService';
 import { FakeFeed } from '../feed/fakeFeed';
+import { type Endpoint, ENDPOINTS, type Fault } from '../feed/faults';
 
 export interface TestDeviceOptions {
   now?: string;
   location?: FakeLocationState;
   notifications?: PermissionState;
   isConnected?: boolean;
+  faults?: Partial<Record<Endpoint, Fault>>;
+  bodyOverrides?: Partial<Record<Endpoint, unknown>>;
 }
 
 export interface TestDevice {
@@ -28,6 +31,12 @@ export interface TestDevice {
 export function createTestDevice(options: TestDeviceOptions = {}): TestDevice {
   jest.useFakeTimers({ now: new Date(options.now ?? TEST_INSTANT) });
   const feed = new FakeFeed();
+  for (const endpoint of ENDPOINTS) {
+    const fault = options.faults?.[endpoint];
+    const body = options.bodyOverrides?.[endpoint];
+    if (fault) feed.faults.set(endpoint, fault);
+    if (body !== undefined) feed.bodyOverrides.set(endpoint, body);
+  }
   const location = new FakeLocationService(options.location);
   const network = new FakeNetworkService(options.isConnected);
   const notifications = new FakeNotificationService(options.notifications);

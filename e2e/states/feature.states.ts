@@ -1,3 +1,4 @@
+import { NIGHT_INSTANT } from '@/dev/testing/testInstant';
 import { defineScreenStates } from '../support/screenStates';
 
 function createFeatureState(name: string, featureId: string, expectedText: RegExp, now?: string) {
@@ -13,7 +14,7 @@ function createFeatureState(name: string, featureId: string, expectedText: RegEx
 
 defineScreenStates('feature', [
   createFeatureState('closed-ramp', 'NS-106', /^Best times follow/),
-  createFeatureState('outside-hours', 'NS-118', /^Best times follow/, '2027-01-10T02:00:00Z'),
+  createFeatureState('outside-hours', 'NS-118', /^Best times follow/, NIGHT_INSTANT),
   createFeatureState('park', 'mary-mcleod-bethune-beach-park', /Status unknown/),
   createFeatureState('lifeguard', 'flagler-station', /^Updated/),
   createFeatureState('not-found', 'unknown-id', /Place not found/),

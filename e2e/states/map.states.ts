@@ -1,3 +1,4 @@
+import { NIGHT_INSTANT } from '@/dev/testing/testInstant';
 import { getMarker, openRampSheet } from '../support/mapActions';
 import { defineScreenStates } from '../support/screenStates';
 
@@ -21,7 +22,7 @@ defineScreenStates('map', [
   },
   {
     name: 'sheet-offline-outside-hours',
-    now: '2027-01-10T02:00:00Z',
+    now: NIGHT_INSTANT,
     async open(app, page) {
       await app.open('/ramps');
       await page.getByText('Checked just now').waitFor();

@@ -1,3 +1,4 @@
+import { NIGHT_INSTANT } from '@/dev/testing/testInstant';
 import { defineScreenStates } from '../support/screenStates';
 
 defineScreenStates('ramps', [
@@ -67,7 +68,7 @@ defineScreenStates('ramps', [
   },
   {
     name: 'outside-hours',
-    now: '2027-01-10T02:00:00Z',
+    now: NIGHT_INSTANT,
     async open(app, page) {
       await app.open('/ramps');
       await page.getByText('Checked just now').waitFor();

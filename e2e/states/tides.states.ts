@@ -1,5 +1,6 @@
 import { DEFAULT_TIDE_STATION_ID } from '@/constants/county';
 import { predictTides } from '@/dev/feed/tides';
+import { NIGHT_INSTANT } from '@/dev/testing/testInstant';
 import type { PreviewApp } from '../support/previewApp';
 import { defineScreenStates } from '../support/screenStates';
 
@@ -47,7 +48,7 @@ defineScreenStates('tides', [
   },
   {
     name: 'tides-failed',
-    now: '2027-01-10T02:00:00Z',
+    now: NIGHT_INSTANT,
     async open(app, page) {
       app.feed.faults.set('tides', 'refusing');
       await app.open('/tides');

@@ -43,8 +43,12 @@ export class PreviewApp {
     await response;
   }
 
-  async dismissToast() {
-    await this.page.getByRole('button', { name: 'Dismiss message' }).click();
+  pressButton(name: string | RegExp) {
+    return this.page.getByRole('button', { name, exact: true }).click();
+  }
+
+  dismissToast() {
+    return this.pressButton('Dismiss message');
   }
 
   getAnnouncements() {

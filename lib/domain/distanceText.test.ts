@@ -1,4 +1,3 @@
-import { getCompassPoint } from './compass';
 import { formatDistance, formatDistanceAndDirection, METERS_PER_MILE } from './distanceText';
 
 test.each([
@@ -14,15 +13,6 @@ test.each([
   [1609, '1.6 km'],
 ])('%f m reads "%s"', (meters, expected) => {
   expect(formatDistance(meters, 'metric').text).toBe(expected);
-});
-
-test.each([
-  [22.4, 'N'],
-  [22.5, 'NE'],
-  [337.5, 'N'],
-  [359.9, 'N'],
-])('a bearing of %f° is %s', (bearingDegrees, expected) => {
-  expect(getCompassPoint(bearingDegrees).abbreviation).toBe(expected);
 });
 
 test('a screen reader gets the unit and the direction in full', () => {

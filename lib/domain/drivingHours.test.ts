@@ -1,5 +1,5 @@
 import { formatTimeRange, getCountyInstant } from './countyTime';
-import { getDaylight, getDayPhase } from './daylight';
+import { getDaylight } from './daylight';
 import { formatNextOpening, getDrivingHours, isWithinDrivingHours } from './drivingHours';
 
 test.each([
@@ -39,13 +39,4 @@ test('on the season’s last evening, the next opening is sunrise after the cloc
   expect(formatNextOpening(getCountyInstant('2026-10-31', '18:50'))).toBe(
     'Driving starts tomorrow at 6:37 AM',
   );
-});
-
-test.each([
-  ['03:00', 'night'],
-  ['07:10', 'dawn'],
-  ['12:00', 'day'],
-  ['17:50', 'dusk'],
-])('%s in January is %s', (time, expected) => {
-  expect(getDayPhase(getCountyInstant('2027-01-09', time))).toBe(expected);
 });

@@ -7,6 +7,7 @@ import {
   SMYRNA_DUNES,
   SUN_SPLASH,
 } from '@/dev/testing/favouriteFixtures';
+import formatOne from '@/dev/testing/fixtures/storage-format-1.json';
 import {
   clearStorageFaults,
   injectStorageFault,
@@ -14,7 +15,6 @@ import {
   readStoredFavourites,
   seedFavourites,
 } from '@/dev/testing/storageHelpers';
-import formatOne from '@/lib/storage/fixtures/format-1.json';
 import { BACKUP_KEY_PREFIX, FAVOURITES_KEY } from '@/lib/storage/storageKeys';
 import {
   addFavourite,

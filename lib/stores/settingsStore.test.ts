@@ -1,13 +1,13 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { getLocales } from 'expo-localization';
 import * as fc from 'fast-check';
+import formatOne from '@/dev/testing/fixtures/storage-format-1.json';
 import {
   clearStorageFaults,
   injectStorageFault,
   readBackups,
   seedSettings,
 } from '@/dev/testing/storageHelpers';
-import formatOne from '@/lib/storage/fixtures/format-1.json';
 import { SETTINGS_KEY } from '@/lib/storage/storageKeys';
 import { hydrateSettings, saveSettings, useSettingsStore } from './settingsStore';
 

@@ -1,8 +1,7 @@
 import Constants from 'expo-constants';
-import { createDeviceServices } from '@/deviceServices';
-import { MapCanvas } from './MapCanvas';
+import { MapCanvas } from '@/components/map/MapCanvas';
+import { createDeviceServices } from './deviceServices';
 
-jest.mock('react-native-maps/src/specs/NativeAirMapsModule', () => ({}));
 jest.mock('expo-constants', () => ({ expoConfig: {} }));
 jest.mock('@/lib/services/notificationService', () => ({ createNotificationService: jest.fn() }));
 
