@@ -1,4 +1,5 @@
 import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
 import { Chip } from '@/components/ui/Chip';
 import { SegmentedControl } from '@/components/ui/SegmentedControl';
 import { WrappingRow } from '@/components/ui/WrappingRow';
@@ -28,13 +29,20 @@ export function RampControls({ options, onChange }: RampControlsProps): ReactNod
         onPress={() => onChange({ ...options, isOpenOnly: !options.isOpenOnly })}
       />
       {position && (
-        <SegmentedControl
-          label="Sort ramps"
-          options={SORT_OPTIONS}
-          value={options.sortOrder}
-          onChange={(sortOrder) => onChange({ ...options, sortOrder })}
-        />
+        <View style={styles.sortControl}>
+          <SegmentedControl
+            label="Sort ramps"
+            options={SORT_OPTIONS}
+            value={options.sortOrder}
+            onChange={(sortOrder) => onChange({ ...options, sortOrder })}
+          />
+        </View>
       )}
     </WrappingRow>
   );
 }
+
+const styles = StyleSheet.create({
+  // As a direct child, Yoga would give the control a whole line, because its segments grow.
+  sortControl: { maxWidth: '100%' },
+});

@@ -61,7 +61,7 @@ export function DayRow({ day, isToday, scale }: DayRowProps): ReactNode {
             <Icon name={condition.icon} size={isLargeText ? 40 : 24} color="accent" />
             {!isLargeText && <PrecipitationText precipMm={day.precipMm} />}
           </View>
-          {!isLargeText && temperatureBar}
+          {!isLargeText && <View style={styles.inlineBar}>{temperatureBar}</View>}
           <Icon name={isExpanded ? 'chevronUp' : 'chevronDown'} color="secondary" />
         </WrappingRow>
         {isLargeText && (
@@ -82,5 +82,7 @@ export function DayRow({ day, isToday, scale }: DayRowProps): ReactNode {
 const styles = StyleSheet.create({
   button: { minHeight: 52, paddingLeft: SPACING.lg, paddingRight: SPACING.md, paddingVertical: 6 },
   columns: { columnGap: SPACING.xs },
+  // Without a basis of 0, Yoga gives a row with a growing child a whole line.
+  inlineBar: { flex: 1 },
   condition: { alignItems: 'center' },
 });
