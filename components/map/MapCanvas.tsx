@@ -5,6 +5,7 @@ import type { default as MapView, Region } from 'react-native-maps';
 import type Supercluster from 'supercluster';
 import { MIN_TOUCH_SIZE } from '@/constants/theme';
 import { formatClusterLabel } from '@/lib/domain/clusters';
+import type { MapCamera } from '@/lib/domain/mapCamera';
 import { CLUSTER_OPTIONS } from '@/lib/domain/mapSites';
 import { ColorSchemeContext } from '@/lib/hooks/usePalette';
 import type { MapCanvasProps } from '@/lib/services/services';
@@ -14,10 +15,16 @@ import { ClusterIcon } from './ClusterIcon';
 import { convertCameraToRegion, convertRegionToCamera } from './mapRegion';
 import { NativeMarker } from './NativeMarker';
 import { SiteMarker, type SiteMarkerProps } from './SiteMarker';
+import { useMapPadding } from './useMapPadding';
 
 const MOVE_DURATION_MS = 350;
 /** `hybrid` is satellite imagery with street names. */
 const NATIVE_MAP_TYPES = { standard: 'standard', satellite: 'hybrid' } as const;
+
+/** The map fits the whole region, so a short one makes the zoom depend on `width` alone. */
+function getTargetRegion(camera: MapCamera, width: number): Region {
+  return convertCameraToRegion(camera, { width, height: MIN_TOUCH_SIZE });
+}
 
 /** The phone's map: Apple Maps on iOS and Google Maps on Android. */
 export function MapCanvas({
@@ -31,6 +38,7 @@ export function MapCanvas({
   onBackgroundPress,
 }: MapCanvasProps): ReactNode {
   const { width } = useWindowDimensions();
+  const mapPadding = useMapPadding(topInset, bottomInset);
   const colorScheme = use(ColorSchemeContext);
   const mapType = useSettingsStore((settings) => settings.mapType);
   const isLocationGranted = useLocationStore(({ access }) => access === 'granted');
@@ -42,8 +50,7 @@ export function MapCanvas({
   // On Android a change of `mapPadding` cancels a move, so the move starts in the frame after it.
   useEffect(() => {
     if (camera === settledCameraRef.current) return;
-    // The map fits the whole region, so a short one makes the zoom depend on `width` alone.
-    const region = convertCameraToRegion(camera, { width, height: MIN_TOUCH_SIZE });
+    const region = getTargetRegion(camera, width);
     requestAnimationFrame(async () => {
       const isMotionReduced = await AccessibilityInfo.isReduceMotionEnabled();
       mapRef.current?.animateToRegion(region, isMotionReduced ? 0 : MOVE_DURATION_MS);
@@ -96,7 +103,9 @@ export function MapCanvas({
       userInterfaceStyle={colorScheme}
       mapType={NATIVE_MAP_TYPES[mapType]}
       initialRegion={convertCameraToRegion(camera, { width, height: width })}
-      mapPadding={{ top: topInset, bottom: bottomInset, left: 0, right: 0 }}
+      mapPadding={mapPadding}
+      // Android applies `initialRegion` before the padding, and drops moves until it is ready.
+      onMapReady={() => mapRef.current?.animateToRegion(getTargetRegion(camera, width), 0)}
       showsUserLocation={isLocationGranted}
       showsMyLocationButton={false}
       showsPointsOfInterests={false}

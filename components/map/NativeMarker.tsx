@@ -1,6 +1,6 @@
 import { type ReactNode, useState } from 'react';
 import { View } from 'react-native';
-import { type LatLng, Marker } from 'react-native-maps';
+import { Callout, type LatLng, Marker } from 'react-native-maps';
 import { playHaptic } from '@/components/ui/haptics';
 
 interface NativeMarkerProps {
@@ -11,6 +11,7 @@ interface NativeMarkerProps {
   children: ReactNode;
 }
 
+const EMPTY_CALLOUT_SIZE = { width: 1, height: 1 };
 const CENTER_ANCHOR = { x: 0.5, y: 0.5 };
 
 /**
@@ -30,6 +31,8 @@ export function NativeMarker({
       accessible
       accessibilityRole="button"
       accessibilityLabel={label}
+      // The native maps speak only the title. The empty callout keeps it from showing as a bubble.
+      title={label}
       coordinate={coordinate}
       anchor={CENTER_ANCHOR}
       zIndex={zIndex}
@@ -43,6 +46,9 @@ export function NativeMarker({
       <View collapsable={false} onLayout={() => setHasLayout(true)}>
         {children}
       </View>
+      <Callout tooltip>
+        <View collapsable={false} style={EMPTY_CALLOUT_SIZE} />
+      </Callout>
     </Marker>
   );
 }

@@ -63,6 +63,12 @@ describe('a marker', () => {
     expect(getButtonLabels(/^3rd Ave/)).toEqual(['3rd Ave, Vehicle ramp, Open · 4x4 only']);
   });
 
+  test('has its label as its title, which the native maps speak', async () => {
+    await launchMap();
+    await panToFeature('NS-118');
+    expect(getMarker('3rd Ave').props.title).toBe('3rd Ave, Vehicle ramp, Open · 4x4 only');
+  });
+
   test('becomes Unknown when its ramp leaves the status feed', async () => {
     const { feed } = await launchMap();
     await panToFeature('NS-118');
@@ -73,14 +79,14 @@ describe('a marker', () => {
 
   test('stops tracking view changes after layout', async () => {
     await launchMap();
-    fireEvent(getMarkers()[0].findByProps({ collapsable: false }), 'layout');
+    fireEvent(getMarkers()[0].findAllByProps({ collapsable: false })[0], 'layout');
     expect(getMarkers()[0].props.tracksViewChanges).toBe(false);
   });
 
   test('tracks view changes again when its status changes', async () => {
     const { feed } = await launchMap();
     await panToFeature('NS-118');
-    fireEvent(getMarker('3rd Ave').findByProps({ collapsable: false }), 'layout');
+    fireEvent(getMarker('3rd Ave').findAllByProps({ collapsable: false })[0], 'layout');
     feed.county.setStatus('NS-118', 'closed');
     await advanceToNextPoll();
     expect(getMarker('3rd Ave').props.tracksViewChanges).toBe(true);

@@ -34,6 +34,7 @@ export async function launchMap(device: TestDevice = createTestDevice()): Promis
   device.services.MapCanvas = MapCanvas;
   await launchApp('/', device);
   await emitMapReady();
+  jest.mocked(MapView.prototype.animateToRegion).mockClear();
   return device;
 }
 
