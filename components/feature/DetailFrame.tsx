@@ -40,6 +40,11 @@ export function DetailFrame({ feature, children }: DetailFrameProps): ReactNode 
   return (
     <View style={styles.screen}>
       <View style={[styles.bar, { paddingTop: insets.top + SPACING.sm }]}>
+        {/* Keeps the status bar legible over the photo. */}
+        <LinearGradient
+          colors={[`${palette.background}e6`, `${palette.background}00`]}
+          style={[styles.barFill, { height: 1.5 * insets.top }]}
+        />
         <Animated.View style={[styles.barFill, { backgroundColor: palette.bar }, barStyle]} />
         <IconButton isFloating icon="chevronLeft" color="text" label="Back" onPress={router.back} />
         {feature && <ShareButton feature={feature} />}
