@@ -42,6 +42,7 @@ describe('the generated native configuration', () => {
       'ACCESS_COARSE_LOCATION',
       'ACCESS_FINE_LOCATION',
       'INTERNET',
+      'SCHEDULE_EXACT_ALARM',
       'VIBRATE',
     ]);
   });

@@ -9,6 +9,7 @@ import { RowGroup } from '@/components/ui/RowGroup';
 import { ScrollScreen } from '@/components/ui/ScrollScreen';
 import { SectionCaption } from '@/components/ui/SectionCaption';
 import { useClearCache } from '@/lib/hooks/useClearCache';
+import { ExactAlarmCard } from './ExactAlarmCard';
 import { SettingsForm } from './SettingsForm';
 
 /** The settings, the cache, the links to the information screens and the version. */
@@ -17,6 +18,7 @@ export function SettingsScreen(): ReactNode {
   return (
     <ScrollScreen>
       <SettingsForm />
+      <ExactAlarmCard />
       <View>
         <SectionCaption title="Storage" />
         <RowGroup>

@@ -1,4 +1,5 @@
 import { screen } from '@testing-library/react-native';
+import { Linking, Platform } from 'react-native';
 import { PALETTES } from '@/constants/theme';
 import { FLAGLER } from '@/dev/testing/favouriteFixtures';
 import { pressButton, pressControl } from '@/dev/testing/interactions';
@@ -50,4 +51,11 @@ test('the privacy screen names the map providers', async () => {
   expect(
     screen.getByText(/Apple serves the map on iPhone, and Google on Android/),
   ).toBeOnTheScreen();
+});
+
+test('Android 14 gets a link to the exact alarm setting', async () => {
+  jest.spyOn(Platform, 'Version', 'get').mockReturnValue(34);
+  await launchApp('/settings');
+  await pressButton(/^Get reminders on time/);
+  expect(Linking.sendIntent.mock.calls[0][0]).toBe('android.settings.REQUEST_SCHEDULE_EXACT_ALARM');
 });
