@@ -6,11 +6,13 @@ import { ToastHost } from '@/components/ui/ToastHost';
 import { createQueryClient } from '@/lib/feeds/queryClient';
 import { useDeviceStateSync } from '@/lib/hooks/useDeviceState';
 import { useHydration } from '@/lib/hooks/useHydration';
-import { showToast } from '@/lib/stores/toastStore';
+import { showToast, useToastStore } from '@/lib/stores/toastStore';
 import { AppEffects } from './AppEffects';
 import { AppThemeProvider } from './AppThemeProvider';
 
+/** Leaves a persistent toast in place, because it may hold the only Undo of a deleted note. */
 function reportOutage(): void {
+  if (useToastStore.getState().toast?.isPersistent) return;
   showToast({ tone: 'error', message: 'Couldn’t get the latest beach updates.' });
 }
 

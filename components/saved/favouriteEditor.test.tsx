@@ -103,3 +103,11 @@ test('a link to an unknown favourite offers a way back', async () => {
   await pressButton('Go back');
   expect(screen).toHavePathname('/');
 });
+
+test('a notification tap over an unsaved note prompts for confirmation', async () => {
+  const { notifications } = await launchEditor([FLAGLER]);
+  await enterNote('Go early');
+  act(() => notifications.tapNotification({ path: '/feature/NS-118' }));
+  await advanceTime(0);
+  expect(screen.getByRole('button', { name: 'Save changes' })).toBeOnTheScreen();
+});

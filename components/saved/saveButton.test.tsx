@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
 import { FLAGLER } from '@/dev/testing/favouriteFixtures';
 import { pressButton } from '@/dev/testing/interactions';
-import { advanceTime, launchApp, relaunchApp } from '@/dev/testing/launchApp';
+import { advanceTime, advanceToNextPoll, launchApp, relaunchApp } from '@/dev/testing/launchApp';
 import { enterNote, getSavedNames } from '@/dev/testing/savedHelpers';
 import {
   clearStorageFaults,
@@ -66,4 +66,21 @@ test('"Try again" repeats a failed write', async () => {
   clearStorageFaults();
   await pressButton('Try again');
   expect(await readStoredFavourites()).toMatchObject([FLAGLER]);
+});
+
+test('a double tap on "Saved" keeps the note and the alert', async () => {
+  await seedFavourites([{ ...FLAGLER, note: 'Go early', alertOn: true }]);
+  await launchApp(FEATURE_PATH);
+  await pressButton('Saved');
+  await pressButton('Save');
+  expect(await readStoredFavourites()).toMatchObject([{ note: 'Go early', alertOn: true }]);
+});
+
+test('an outage does not replace the Undo of a deleted note', async () => {
+  await seedFavourites([{ ...FLAGLER, note: 'Go early' }]);
+  const { feed } = await launchApp(FEATURE_PATH);
+  await pressButton('Saved');
+  feed.faults.set('statuses', 'refusing');
+  await advanceToNextPoll();
+  expect(screen.getByRole('button', { name: 'Undo' })).toBeOnTheScreen();
 });

@@ -1,6 +1,7 @@
 import { router } from 'expo-router';
 import { usePreventRemove } from 'expo-router/react-navigation';
 import { useEffect, useState } from 'react';
+import { useDraftStore } from '@/lib/stores/draftStore';
 
 interface DismissGuard {
   /** True after a blocked dismissal, while the screen must ask what to do with the changes. */
@@ -13,8 +14,13 @@ interface DismissGuard {
 /** Blocks every dismissal of the screen (swipe, backdrop, Android back) while `hasChanges`. */
 export function useDismissGuard(hasChanges: boolean): DismissGuard {
   const [phase, setPhase] = useState<'editing' | 'confirming' | 'closing'>('editing');
+  const hasDraft = hasChanges && phase !== 'closing';
 
-  usePreventRemove(hasChanges && phase !== 'closing', () => setPhase('confirming'));
+  usePreventRemove(hasDraft, () => setPhase('confirming'));
+  useEffect(() => {
+    useDraftStore.setState({ hasDraft });
+    return () => useDraftStore.setState({ hasDraft: false });
+  }, [hasDraft]);
   // Runs after the render that releases the guard.
   useEffect(() => {
     if (phase === 'closing') router.back();

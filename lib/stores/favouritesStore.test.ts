@@ -30,7 +30,8 @@ const [NEW_FEATURE, OTHER_FEATURE] = FIXTURE_FEATURES;
 async function hydrateFromJson(json: string) {
   await AsyncStorage.setItem(FAVOURITES_KEY, json);
   await hydrateFavourites();
-  return useFavouritesStore.getState();
+  const { favourites, loadResult } = useFavouritesStore.getState();
+  return { favourites, loadResult };
 }
 
 test('format 1 loads completely', async () => {

@@ -20,10 +20,13 @@ interface FavouritesState {
   /** What storage holds, in the user's order. The `order` of each favourite is its index. */
   favourites: Favourite[];
   loadResult: 'complete' | 'partial' | 'failed';
+  /** The favourites deleted since launch, newest first. */
+  deletedFavourites: Favourite[];
 }
 
 export const useFavouritesStore = create<FavouritesState>(() => ({
   favourites: [],
+  deletedFavourites: [],
   loadResult: 'complete',
 }));
 
@@ -56,11 +59,17 @@ async function writeFavourites(
   }
 }
 
-/** Appends a favourite for `feature`, unless it has one. */
+/**
+ * Appends a favourite for `feature`, unless it has one. One deleted since launch is restored
+ * instead, so that a double tap on the toggle loses no note.
+ */
 export function addFavourite(feature: Feature): Promise<boolean> {
   const now = new Date().toISOString();
+  const { deletedFavourites } = useFavouritesStore.getState();
+  const deleted = deletedFavourites.find(({ featureId }) => featureId === feature.id);
   return writeFavourites((favourites) => {
     if (favourites.some(({ featureId }) => featureId === feature.id)) return favourites;
+    if (deleted) return insertFavourite(favourites, deleted, deleted.order);
     return favourites.concat({
       id: randomUUID(),
       ...getFeatureFields(feature),
@@ -87,6 +96,9 @@ export function moveFavourite(favouriteId: string, offset: number): Promise<bool
 }
 
 export function deleteFavourite(favouriteId: string): Promise<boolean> {
+  useFavouritesStore.setState(({ favourites, deletedFavourites }) => ({
+    deletedFavourites: [...favourites.filter(({ id }) => id === favouriteId), ...deletedFavourites],
+  }));
   return writeFavourites((favourites) => omitFavourite(favourites, favouriteId));
 }
 
