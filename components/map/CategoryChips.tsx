@@ -28,7 +28,7 @@ export function CategoryChips({
         role="button"
         title="Inlet parks"
         icon={FEATURE_TYPES.inletPark.icon}
-        onPress={() => router.push('/inlet-parks')}
+        onPress={() => router.navigate('/inlet-parks')}
       />
     </>
   );

@@ -19,6 +19,14 @@ const SHEET_OPTIONS = Platform.select<NativeStackNavigationOptions>({
   },
 });
 
+function renderBackButton(): ReactNode {
+  return <IconButton icon="chevronLeft" label="Back" onPress={router.back} />;
+}
+
+function buildHeaderOptions(title: string): NativeStackNavigationOptions {
+  return { title, headerLeft: renderBackButton };
+}
+
 const OPTIONS_BY_ROUTE: Record<string, NativeStackNavigationOptions> = {
   '(tabs)': { headerShown: false },
   'feature/[id]': { headerShown: false },
@@ -32,16 +40,12 @@ const OPTIONS_BY_ROUTE: Record<string, NativeStackNavigationOptions> = {
   'favourite/[id]': SHEET_OPTIONS,
   'notification-permission': SHEET_OPTIONS,
   'tide-station': SHEET_OPTIONS,
-  'inlet-parks': { title: 'Inlet parks' },
-  settings: { title: 'Settings' },
-  safety: { title: 'Beach safety' },
-  privacy: { title: 'Privacy and data' },
-  '+not-found': { title: 'Shoreway' },
+  'inlet-parks': buildHeaderOptions('Inlet parks'),
+  settings: buildHeaderOptions('Settings'),
+  safety: buildHeaderOptions('Beach safety'),
+  privacy: buildHeaderOptions('Privacy and data'),
+  '+not-found': buildHeaderOptions('Shoreway'),
 };
-
-function renderBackButton(): ReactNode {
-  return <IconButton icon="chevronLeft" label="Back" onPress={router.back} />;
-}
 
 /** The stack that holds the tabs and every screen that opens over them. */
 export function RootStack(): ReactNode {
@@ -49,7 +53,6 @@ export function RootStack(): ReactNode {
     <Stack
       screenOptions={({ route }) => ({
         ...STACK_OPTIONS,
-        headerLeft: renderBackButton,
         ...OPTIONS_BY_ROUTE[route.name],
       })}
     />

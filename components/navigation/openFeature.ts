@@ -2,5 +2,5 @@ import { router } from 'expo-router';
 import { getFeaturePath } from '@/lib/domain/featurePath';
 
 export function openFeature(featureId: string): void {
-  router.push(getFeaturePath(featureId));
+  router.navigate(getFeaturePath(featureId));
 }

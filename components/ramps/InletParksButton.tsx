@@ -9,7 +9,7 @@ import { useIsLargeText } from '@/lib/hooks/useIsLargeText';
 const TITLE = 'Inlet parks';
 
 function openInletParks(): void {
-  router.push('/inlet-parks');
+  router.navigate('/inlet-parks');
 }
 
 /** The Ramps header's action. It becomes an icon where large text would meet the title. */

@@ -9,7 +9,7 @@ export function SafetyRow(): ReactNode {
       icon="flag"
       title="Beach safety"
       subtitle="Flags, rip currents, driving"
-      onPress={() => router.push('/safety')}
+      onPress={() => router.navigate('/safety')}
     />
   );
 }

@@ -39,7 +39,7 @@ export function SettingsScreen(): ReactNode {
             icon="shield"
             title="Privacy and data"
             subtitle="No account, no tracking"
-            onPress={() => router.push('/privacy')}
+            onPress={() => router.navigate('/privacy')}
           />
         </RowGroup>
       </View>

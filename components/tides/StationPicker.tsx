@@ -18,7 +18,8 @@ import { saveSettings } from '@/lib/stores/settingsStore';
 
 function selectStation(tideStationId: string): void {
   void saveSettings({ tideStationId });
-  router.back();
+  // Unlike `back`, this is idempotent under a double tap.
+  router.dismissTo('/tides');
 }
 
 /** The sheet that lists the county's tide stations, north to south. */

@@ -4,7 +4,9 @@ import { TabStack } from '@/components/navigation/TabStack';
 import { IconButton } from '@/components/ui/IconButton';
 
 function renderSettingsButton(): ReactNode {
-  return <IconButton icon="settings" label="Settings" onPress={() => router.push('/settings')} />;
+  return (
+    <IconButton icon="settings" label="Settings" onPress={() => router.navigate('/settings')} />
+  );
 }
 
 export default function SavedStack(): ReactNode {
