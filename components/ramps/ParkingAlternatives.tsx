@@ -5,13 +5,16 @@ import { RowGroup } from '@/components/ui/RowGroup';
 import { RowLayout } from '@/components/ui/RowLayout';
 import { findParkingAlternatives } from '@/lib/domain/nearby';
 import { useFeatures } from '@/lib/hooks/useFeatures';
+import { useFeaturesWithStatus } from '@/lib/hooks/useFeatureStatus';
 import { usePosition } from '@/lib/hooks/usePosition';
 
 /** Says that no ramp is open, and offers parks with parking. */
 export function ParkingAlternatives(): ReactNode {
   const position = usePosition();
   const { data: features = [] } = useFeatures();
-  const parks = findParkingAlternatives(features, position);
+  // The county reports on few parks, so an unknown status does not rule one out.
+  const availableFeatures = useFeaturesWithStatus(features, ['open', 'unknown']);
+  const parks = findParkingAlternatives(availableFeatures, position);
   return (
     <RowGroup>
       <RowLayout>

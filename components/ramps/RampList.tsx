@@ -11,7 +11,7 @@ import { SPACING } from '@/constants/theme';
 import type { Feature } from '@/lib/domain/models';
 import { buildRampListItems, type RampListItem } from '@/lib/domain/rampListItems';
 import { formatQuantity } from '@/lib/domain/text';
-import { useOpenFeatures } from '@/lib/hooks/useFeatureStatus';
+import { useFeaturesWithStatus } from '@/lib/hooks/useFeatureStatus';
 import { usePosition } from '@/lib/hooks/usePosition';
 import { useStatusRefresh } from '@/lib/hooks/useStatusFeed';
 import { RampAdvice } from './RampAdvice';
@@ -41,7 +41,7 @@ export function RampList({ ramps }: { ramps: readonly Feature[] }): ReactNode {
   });
   const scrollProps = useScrollProps(useStatusRefresh());
   const position = usePosition();
-  const openRamps = useOpenFeatures(ramps);
+  const openRamps = useFeaturesWithStatus(ramps, ['open']);
   const listedRamps = options.isOpenOnly ? openRamps : ramps;
   const origin = options.sortOrder === 'distance' ? position : undefined;
   const items = useMemo(() => buildRampListItems(listedRamps, origin), [listedRamps, origin]);

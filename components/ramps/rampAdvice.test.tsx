@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native';
 import { pressButton, pressControl } from '@/dev/testing/interactions';
-import { launchApp } from '@/dev/testing/launchApp';
+import { advanceToNextPoll, launchApp } from '@/dev/testing/launchApp';
 import { createTestDevice } from '@/dev/testing/testDevice';
 import { NIGHT_INSTANT } from '@/dev/testing/testInstant';
 
@@ -57,6 +57,13 @@ describe('when no ramp is open', () => {
     expect(
       screen.getByRole('button', { name: /^Esther Street Beachfront Park/ }),
     ).toBeOnTheScreen();
+  });
+
+  test('a closed park is not offered', async () => {
+    const { feed } = await launchWithAllRampsClosed();
+    feed.county.setStatus('esther-street-beachfront-park', 'closed');
+    await advanceToNextPoll();
+    expect(screen.queryByRole('button', { name: /^Esther Street Beachfront Park/ })).toBeNull();
   });
 
   test('without a position, a park in each town is offered', async () => {

@@ -1,5 +1,5 @@
 import { useShallow } from 'zustand/react/shallow';
-import type { Feature } from '@/lib/domain/models';
+import type { Feature, Status } from '@/lib/domain/models';
 import {
   getStatusAge,
   getStatusReport,
@@ -18,11 +18,14 @@ export function useStatusAge(report: StatusReport): StatusAge {
   return useClock((nowMs) => getStatusAge(report, nowMs));
 }
 
-/** Returns the open ones of `features`, in order. Renders only when that list changes. */
-export function useOpenFeatures(features: readonly Feature[]): Feature[] {
+/** Returns the `features` that have one of `statuses`. Renders only when that list changes. */
+export function useFeaturesWithStatus(
+  features: readonly Feature[],
+  statuses: readonly Status[],
+): Feature[] {
   return useStatusStore(
     useShallow(({ snapshot }) =>
-      features.filter((feature) => getStatusReport(feature, snapshot).status === 'open'),
+      features.filter((feature) => statuses.includes(getStatusReport(feature, snapshot).status)),
     ),
   );
 }
