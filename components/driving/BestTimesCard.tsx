@@ -9,15 +9,27 @@ import { SPACING } from '@/constants/theme';
 import { DRIVING_ADVICE_CAVEAT } from '@/lib/domain/drivingIntervals';
 import type { Feature } from '@/lib/domain/models';
 import { useBeachTides } from '@/lib/hooks/useBeachTides';
+import { useTimeZoneLabel } from '@/lib/hooks/useTimeZoneLabel';
 import { ReminderList } from './ReminderList';
 import { UpcomingIntervals } from './UpcomingIntervals';
 
 /** The next low-water driving intervals, each with a reminder that opens `ramp`. */
 export function BestTimesCard({ ramp }: { ramp: Feature }): ReactNode {
   const { data: tides, hasFailed } = useBeachTides();
+  const timeZoneLabel = useTimeZoneLabel();
   return (
     <Card>
-      <CardHeader icon="waves" title="Best times to drive" />
+      <CardHeader
+        icon="waves"
+        title="Best times to drive"
+        accessory={
+          timeZoneLabel !== undefined && (
+            <AppText variant="caption" weight="400" color="secondary">
+              {timeZoneLabel}
+            </AppText>
+          )
+        }
+      />
       <View style={styles.body}>
         {tides ? (
           <>

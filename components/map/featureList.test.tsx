@@ -134,7 +134,7 @@ describe('feed states', () => {
     const device = await launchApp('/');
     act(() => device.network.setConnected(false));
     await relaunchApp('/', device);
-    expect(screen.getByText('Offline: last updated 9:41 AM')).toBeOnTheScreen();
+    expect(screen.getByText('Offline: last updated 9:41 AM · Eastern time')).toBeOnTheScreen();
     expect(screen.getByRole('checkbox', { name: 'Ramps, 27' })).toBeOnTheScreen();
   });
 });

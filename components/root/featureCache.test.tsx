@@ -48,3 +48,11 @@ test('a lost status cache does not bring back the feature feed’s Open', async 
   await relaunchApp('/ramps', device);
   expect(screen.getByRole('heading', { name: 'Status unknown' })).toBeOnTheScreen();
 });
+
+test('a clock moved back in the background expires the features', async () => {
+  const { feed } = await launchApp('/ramps');
+  await setAppState('background');
+  jest.setSystemTime(Date.now() - HOUR_MS);
+  await setAppState('active');
+  expect(feed.countRequests('/features')).toBe(2);
+});

@@ -23,7 +23,7 @@ describe('with a cache', () => {
     await setConnected(device, false);
     await relaunchApp('/ramps', device);
     expect(screen.getByRole('button', { name: /^Flagler Ave, Open/ })).toBeOnTheScreen();
-    expect(screen.getByText('Offline: last updated 9:41 AM')).toBeOnTheScreen();
+    expect(screen.getByText('Offline: last updated 9:41 AM · Eastern time')).toBeOnTheScreen();
   });
 
   test('launch shows content without waiting for the network, in the past tense', async () => {
@@ -43,7 +43,7 @@ describe('with a cache', () => {
       feed.faults.set('statuses', fault);
       await advanceTime(6 * MINUTE_MS);
       expect(screen.getByRole('heading', { name: '19 of 27 were open' })).toBeOnTheScreen();
-      expect(screen.getByText('Offline: last updated 9:41 AM')).toBeOnTheScreen();
+      expect(screen.getByText('Offline: last updated 9:41 AM · Eastern time')).toBeOnTheScreen();
     },
   );
 
@@ -52,7 +52,9 @@ describe('with a cache', () => {
     await setConnected(device, false);
     jest.setSystemTime(Date.now() + DAY_MS);
     await relaunchApp('/ramps', device);
-    expect(screen.getByText('Offline: last updated Yesterday 9:41 AM')).toBeOnTheScreen();
+    expect(
+      screen.getByText('Offline: last updated Yesterday 9:41 AM · Eastern time'),
+    ).toBeOnTheScreen();
   });
 
   test('a feature feed with no valid item keeps the cache and shows the toast', async () => {
@@ -61,6 +63,15 @@ describe('with a cache', () => {
     await pullToRefresh();
     expect(screen.getByRole('heading', { name: '27 ramps' })).toBeOnTheScreen();
     expect(screen.getByText(OUTAGE_MESSAGE)).toBeOnTheScreen();
+  });
+
+  test('a closure found after an offline launch is announced', async () => {
+    const device = await launchApp('/ramps');
+    await setConnected(device, false);
+    await relaunchApp('/ramps', device);
+    device.feed.county.setStatus('NS-110', 'closed');
+    await setConnected(device, true);
+    expect(device.announcements).toContain('Flagler Ave is now Closed');
   });
 
   test('a returning connection polls at once and removes the banner', async () => {
@@ -97,6 +108,13 @@ describe('with no cache', () => {
   test('a slow feed shows placeholders', async () => {
     await launchApp('/ramps', createTestDevice({ faults: { features: 'slow' } }));
     expect(screen.getByRole('progressbar', { name: 'Loading ramps' })).toBeOnTheScreen();
+  });
+
+  test('the banner stays during the retry of a status feed that never loaded', async () => {
+    const { feed } = await launchApp('/ramps', createTestDevice({ faults: { statuses: 'slow' } }));
+    await advanceTime(75_000);
+    expect(feed.countRequests('/statuses')).toBe(2);
+    expect(screen.getByText(/^Offline/)).toBeOnTheScreen();
   });
 
   test('a first launch with no connection says so', async () => {

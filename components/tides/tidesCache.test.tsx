@@ -78,7 +78,7 @@ describe('with no cache', () => {
 describe('offline with a cache', () => {
   test('the chart and the weather show under the offline banner', async () => {
     await relaunchAt('2027-01-09T14:00-05:00', { isConnected: false });
-    expect(screen.getByText('Offline: last updated 6:00 AM')).toBeOnTheScreen();
+    expect(screen.getByText('Offline: last updated 6:00 AM · Eastern time')).toBeOnTheScreen();
     expect(queryChart()).toBeOnTheScreen();
     expect(queryCurrentWeather()).toBeOnTheScreen();
   });

@@ -2,9 +2,11 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { SPACING } from '@/constants/theme';
 import { formatDayAndTime } from '@/lib/domain/countyTime';
+import { joinDisplayParts } from '@/lib/domain/text';
 import { useClock } from '@/lib/hooks/useClock';
 import type { FeedResult } from '@/lib/hooks/useFeed';
 import { usePalette } from '@/lib/hooks/usePalette';
+import { useTimeZoneLabel } from '@/lib/hooks/useTimeZoneLabel';
 import { IconText } from './IconText';
 
 interface OfflineBannerProps {
@@ -16,8 +18,14 @@ export function OfflineBanner({
   feed: { data, isOffline, fetchedAtMs },
 }: OfflineBannerProps): ReactNode {
   const palette = usePalette();
+  const timeZoneLabel = useTimeZoneLabel();
   const text = useClock((nowMs) =>
-    fetchedAtMs ? `Offline: last updated ${formatDayAndTime(fetchedAtMs, nowMs)}` : 'Offline',
+    fetchedAtMs
+      ? joinDisplayParts(
+          `Offline: last updated ${formatDayAndTime(fetchedAtMs, nowMs)}`,
+          timeZoneLabel,
+        )
+      : 'Offline',
   );
   if (!isOffline || data === undefined) return null;
 

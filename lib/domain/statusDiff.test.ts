@@ -7,6 +7,8 @@ const LATER = '2027-01-09T15:00:00Z';
 const open = buildStatusItem();
 const closed = buildStatusItem({ status: 'closed' });
 
+jest.useFakeTimers({ now: new Date(LATER) });
+
 /** Applies `polls` in order, and returns the final snapshot with the changes of all polls. */
 function applyPolls(...polls) {
   let snapshot;
@@ -78,6 +80,11 @@ describe('duplicate items', () => {
     const newer = { ...closed, updatedAt: LATER };
     expect(indexStatusItems([open, newer]).get('ramp-1')).toBe(newer);
     expect(indexStatusItems([newer, open]).get('ramp-1')).toBe(newer);
+  });
+
+  test('an Open dated in the future does not beat a Closed', () => {
+    const futureOpen = { ...open, updatedAt: '2028-01-09T14:41:00Z' };
+    expect(indexStatusItems([closed, futureOpen]).get('ramp-1').status).toBe('unknown');
   });
 
   test('a tie that disagrees is unknown, however the instant is written', () => {

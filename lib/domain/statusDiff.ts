@@ -1,3 +1,4 @@
+import { MAX_CLOCK_SKEW_MS } from '@/constants/intervals';
 import type { StatusItem } from './models';
 
 type KnownStatus = Pick<StatusItem, 'status' | 'reason'>;
@@ -22,19 +23,25 @@ function hasSameStatus(first: KnownStatus, second: KnownStatus): boolean {
   );
 }
 
-/** The newer item wins. Items of the same instant that disagree give unknown. */
-function resolveDuplicate(first: StatusItem, second: StatusItem): StatusItem {
-  const differenceMs = Date.parse(second.updatedAt) - Date.parse(first.updatedAt);
-  if (differenceMs > 0) return second;
-  if (differenceMs < 0 || hasSameStatus(first, second)) return first;
-  return { featureId: first.featureId, status: 'unknown', updatedAt: first.updatedAt };
+/** The newer item wins. A disagreement is unknown on a tie, or when the newer is in the future. */
+function resolveDuplicate(first: StatusItem, second: StatusItem, nowMs: number): StatusItem {
+  const firstMs = Date.parse(first.updatedAt);
+  const secondMs = Date.parse(second.updatedAt);
+  const newerItem = secondMs > firstMs ? second : first;
+  const isOrderKnown =
+    firstMs !== secondMs && Math.max(firstMs, secondMs) <= nowMs + MAX_CLOCK_SKEW_MS;
+  if (isOrderKnown || hasSameStatus(first, second)) return newerItem;
+  return { featureId: first.featureId, status: 'unknown', updatedAt: newerItem.updatedAt };
 }
 
-export function indexStatusItems(items: readonly StatusItem[]): Map<string, StatusItem> {
+export function indexStatusItems(
+  items: readonly StatusItem[],
+  nowMs: number = Date.now(),
+): Map<string, StatusItem> {
   const itemsById = new Map<string, StatusItem>();
   for (const item of items) {
     const duplicate = itemsById.get(item.featureId);
-    itemsById.set(item.featureId, duplicate ? resolveDuplicate(duplicate, item) : item);
+    itemsById.set(item.featureId, duplicate ? resolveDuplicate(duplicate, item, nowMs) : item);
   }
   return itemsById;
 }
@@ -49,8 +56,9 @@ function isChange(lastStatus: KnownStatus | undefined, item: StatusItem): boolea
 export function diffStatuses(
   previous: StatusSnapshot | undefined,
   polledItems: readonly StatusItem[],
+  nowMs: number = Date.now(),
 ): StatusDiff {
-  const itemsById = indexStatusItems(polledItems);
+  const itemsById = indexStatusItems(polledItems, nowMs);
   const updatedItems: StatusItem[] = [];
   for (const [featureId, item] of itemsById) {
     const previousItem = previous?.itemsById.get(featureId);

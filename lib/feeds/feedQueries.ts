@@ -17,12 +17,16 @@ function getRefetchDelayMs(state: QueryState, maxAgeMs: number): number {
 export function buildFeedQuery<Data>(
   feedKey: FeedKey,
   readFeed: () => Promise<Data>,
+  onRead?: (data: Data) => void,
 ): UseQueryOptions<Data> {
   const maxAgeMs = FEED_MAX_AGE_MS[feedKey[0]];
   return {
     queryKey: feedKey,
-    queryFn: async () => {
+    queryFn: async ({ signal }) => {
       const data = await readFeed();
+      // A cancelled read may end after a newer one, whose result it must not replace.
+      if (signal.aborted) return data;
+      onRead?.(data);
       void writeFeedCache(feedKey, data);
       return data;
     },
@@ -40,4 +44,12 @@ export async function checkFeatureVersion(
   const cachedFeed = queryClient.getQueryData<FeatureFeed>(FEATURES_FEED_KEY);
   if (version === undefined || version === cachedFeed?.version) return;
   await queryClient.invalidateQueries({ queryKey: FEATURES_FEED_KEY }, { cancelRefetch: false });
+}
+
+/** Expires each read that is dated in the future, as it is after the device clock moves back. */
+export function expireFutureReads(queryClient: QueryClient): Promise<void> {
+  return queryClient.invalidateQueries(
+    { predicate: ({ state }) => state.dataUpdatedAt > Date.now() },
+    { cancelRefetch: false },
+  );
 }

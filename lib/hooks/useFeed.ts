@@ -16,7 +16,7 @@ export interface FeedResult<Data> {
 
 /** Runs a query from `buildFeedQuery`. Each resource wraps this in a hook of its own. */
 export function useFeed<Data>(options: UseQueryOptions<Data>): FeedResult<Data> {
-  const { data, dataUpdatedAt, isError, refetch } = useQuery(options);
+  const { data, dataUpdatedAt, errorUpdatedAt, isError, refetch } = useQuery(options);
   const isConnected = useIsConnected();
   const refresh = useCallback(async () => {
     await refetch({ cancelRefetch: false });
@@ -26,7 +26,8 @@ export function useFeed<Data>(options: UseQueryOptions<Data>): FeedResult<Data> 
     data,
     fetchedAtMs: dataUpdatedAt === 0 ? undefined : dataUpdatedAt,
     hasFailed: isError,
-    isOffline: isError || !isConnected,
+    // A query with no data clears `isError` for the duration of each retry.
+    isOffline: isError || (data === undefined && errorUpdatedAt > 0) || !isConnected,
     refresh,
   };
 }

@@ -2,19 +2,20 @@ import { useQuery, useQueryClient, type UseQueryOptions } from '@tanstack/react-
 import { useEffect } from 'react';
 import type { StatusItem } from '@/lib/domain/models';
 import type { CountyFeedClient } from '@/lib/feeds/countyFeedClient';
-import { buildFeedQuery, checkFeatureVersion, STATUSES_FEED_KEY } from '@/lib/feeds/feedQueries';
-import { applyStatusPoll } from '@/lib/stores/statusStore';
-import { useIsForeground } from './useDeviceState';
+import {
+  buildFeedQuery,
+  checkFeatureVersion,
+  expireFutureReads,
+  STATUSES_FEED_KEY,
+} from '@/lib/feeds/feedQueries';
+import { applyStatusPoll, recordFailedPoll } from '@/lib/stores/statusStore';
+import { useIsConnected, useIsForeground } from './useDeviceState';
 import { useFeatures } from './useFeatures';
 import { type FeedResult, useFeed } from './useFeed';
 import { useServices } from './useServices';
 
 function buildStatusQuery(feedClient: CountyFeedClient): UseQueryOptions<StatusItem[]> {
-  return buildFeedQuery(STATUSES_FEED_KEY, async () => {
-    const items = await feedClient.getStatuses();
-    applyStatusPoll(items);
-    return items;
-  });
+  return buildFeedQuery(STATUSES_FEED_KEY, feedClient.getStatuses, applyStatusPoll);
 }
 
 /** Runs the app's only status poll, and keeps the features current. Mount it once. */
@@ -22,13 +23,26 @@ export function useStatusPoll(): void {
   const { feedClient } = useServices();
   const queryClient = useQueryClient();
   const isForeground = useIsForeground();
+  const isConnected = useIsConnected();
 
   useFeatures();
   // A `staleTime` of 0 polls at once on launch, on reconnection and on return to the foreground.
-  useQuery({ ...buildStatusQuery(feedClient), staleTime: 0, notifyOnChangeProps: [] });
+  const { isError } = useQuery({ ...buildStatusQuery(feedClient), staleTime: 0 });
 
   useEffect(() => {
-    if (isForeground) void checkFeatureVersion(queryClient, feedClient);
+    if (isError) recordFailedPoll();
+  }, [isError]);
+
+  // A poll that spans the background or a disconnection is out of date by the time that it ends.
+  useEffect(() => {
+    if (!isForeground || !isConnected) return;
+    return () => void queryClient.cancelQueries({ queryKey: STATUSES_FEED_KEY });
+  }, [isForeground, isConnected, queryClient]);
+
+  useEffect(() => {
+    if (!isForeground) return;
+    void expireFutureReads(queryClient);
+    void checkFeatureVersion(queryClient, feedClient);
   }, [isForeground, queryClient, feedClient]);
 }
 

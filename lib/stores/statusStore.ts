@@ -14,13 +14,15 @@ interface StatusState {
   /** Undefined until the status feed has loaded once since install. */
   snapshot?: StatusSnapshot;
   latestPoll?: StatusPoll;
+  /** True once a poll has ended since launch, in success or in failure. */
+  hasPolled: boolean;
 }
 
 const lastStatusEntriesSchema = z.array(
   z.tuple([z.string(), statusItemSchema.pick({ status: true, reason: true })]),
 );
 
-export const useStatusStore = create<StatusState>(() => ({}));
+export const useStatusStore = create<StatusState>(() => ({ hasPolled: false }));
 
 export async function hydrateStatuses(cachedItems: StatusItem[] | undefined): Promise<void> {
   const lastStatusEntries = await readDisposableJson(LAST_STATUS_KEY, lastStatusEntriesSchema);
@@ -38,9 +40,14 @@ export function applyStatusPoll(items: readonly StatusItem[]): void {
   const { snapshot, changes } = diffStatuses(previous.snapshot, items);
   useStatusStore.setState({
     snapshot,
-    latestPoll: { changes, isFirstSinceLaunch: !previous.latestPoll },
+    latestPoll: { changes, isFirstSinceLaunch: !previous.hasPolled },
+    hasPolled: true,
   });
   if (snapshot !== previous.snapshot) void writeJson(LAST_STATUS_KEY, [...snapshot.lastStatusById]);
+}
+
+export function recordFailedPoll(): void {
+  useStatusStore.setState({ hasPolled: true });
 }
 
 /**
