@@ -68,7 +68,7 @@ export const FLOATING_SHADOW = '0 2px 8px #00000040';
 
 interface TextVariantDefinition {
   style: TextStyle & { fontSize: number };
-  /** Caps text that is large already, or that sits in a bar which does not scroll. */
+  /** Keeps a long word on one line at 320 pt, and a bar that does not scroll compact. */
   maxFontScale?: number;
 }
 
@@ -85,11 +85,11 @@ const TEXT_VARIANTS = {
   },
   secondary: { style: { fontSize: 13, lineHeight: 18 } },
   banner: { style: { fontSize: 14, lineHeight: 19, fontWeight: '600' }, maxFontScale: 2 },
-  body: { style: { fontSize: 15, lineHeight: 21 } },
-  rowTitle: { style: { fontSize: 16, lineHeight: 21, fontWeight: '600' } },
+  body: { style: { fontSize: 15, lineHeight: 21 }, maxFontScale: 3.1 },
+  rowTitle: { style: { fontSize: 16, lineHeight: 21, fontWeight: '600' }, maxFontScale: 2.9 },
   header: { style: { fontSize: 17, lineHeight: 22, fontWeight: '600' }, maxFontScale: 1.5 },
   section: { style: { fontSize: 20, lineHeight: 25, fontWeight: '700' }, maxFontScale: 2.5 },
-  title: { style: { fontSize: 28, lineHeight: 34, fontWeight: '700' }, maxFontScale: 2 },
+  title: { style: { fontSize: 28, lineHeight: 34, fontWeight: '700' }, maxFontScale: 1.8 },
   figure: { style: { fontSize: 34, lineHeight: 41, fontWeight: '700' }, maxFontScale: 2 },
   temperature: { style: { fontSize: 68, lineHeight: 78, fontWeight: '300' }, maxFontScale: 1.5 },
 } satisfies Record<string, TextVariantDefinition>;

@@ -8,12 +8,10 @@ import { ButtonRow } from '@/components/ui/ButtonRow';
 import { IconText } from '@/components/ui/IconText';
 import { WrappingRow } from '@/components/ui/WrappingRow';
 import { FEATURE_TYPES } from '@/constants/featureTypes';
-import { SPACING } from '@/constants/theme';
 import type { MapSite } from '@/lib/domain/mapSites';
 import type { Feature } from '@/lib/domain/models';
 import { joinDisplayParts } from '@/lib/domain/text';
 import { useDirections } from '@/lib/hooks/useDirections';
-import { useIsLargeText } from '@/lib/hooks/useIsLargeText';
 import { useDistanceText } from '@/lib/hooks/usePosition';
 import { MapSheet } from './MapSheet';
 import { MapSheetHeader } from './MapSheetHeader';
@@ -23,8 +21,6 @@ import { SiblingLink } from './SiblingLink';
 export function FeatureSheet({ feature, site }: { feature: Feature; site: MapSite }): ReactNode {
   const distance = useDistanceText(feature);
   const openDirections = useDirections(feature);
-  // At the largest text sizes, a button's title needs its whole width.
-  const isLargeText = useIsLargeText();
   const { icon, label: typeLabel } = FEATURE_TYPES[feature.type];
   const siblings = site.features.filter(({ id }) => id !== feature.id);
 
@@ -51,16 +47,11 @@ export function FeatureSheet({ feature, site }: { feature: Feature; site: MapSit
       </WrappingRow>
       {feature.type === 'ramp' && <OutsideHoursNotice />}
       <ButtonRow>
-        <Button
-          icon={isLargeText ? undefined : 'info'}
-          title="Details"
-          onPress={() => openFeature(feature.id)}
-        />
+        <Button icon="info" title="Details" onPress={() => openFeature(feature.id)} />
         <Button
           variant="primary"
-          icon={isLargeText ? undefined : 'directions'}
+          icon="directions"
           title="Directions"
-          style={isLargeText && styles.unpaddedButton}
           onPress={() => openDirections('driving')}
         />
       </ButtonRow>
@@ -72,6 +63,5 @@ export function FeatureSheet({ feature, site }: { feature: Feature; site: MapSit
 }
 
 const styles = StyleSheet.create({
-  unpaddedButton: { paddingHorizontal: SPACING.xxs },
   distance: { maxWidth: '100%' },
 });

@@ -44,5 +44,5 @@ export function RampControls({ options, onChange }: RampControlsProps): ReactNod
 
 const styles = StyleSheet.create({
   // As a direct child, Yoga would give the control a whole line, because its segments grow.
-  sortControl: { maxWidth: '100%' },
+  sortControl: { flexGrow: 1, maxWidth: '100%' },
 });

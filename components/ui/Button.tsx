@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import type { IconName } from '@/constants/icons';
 import { type ColorToken, RADII, SPACING } from '@/constants/theme';
+import { useIsLargeText } from '@/lib/hooks/useIsLargeText';
 import { usePalette } from '@/lib/hooks/usePalette';
 import { AppText } from './AppText';
 import { Icon } from './Icon';
@@ -21,7 +22,7 @@ interface ButtonProps extends Omit<TouchableProps, 'label' | 'children'> {
   variant?: keyof typeof VARIANTS;
 }
 
-/** A filled button with a title and an optional icon. */
+/** A filled button with a title and an optional icon. At large text the title takes its width. */
 export function Button({
   title,
   label = title,
@@ -31,6 +32,7 @@ export function Button({
   ...touchableProps
 }: ButtonProps): ReactNode {
   const palette = usePalette();
+  const isLargeText = useIsLargeText();
   const { fill, border, content } = VARIANTS[variant];
   return (
     <Touchable
@@ -42,7 +44,7 @@ export function Button({
       ]}
       {...touchableProps}
     >
-      {icon && <Icon name={icon} color={content} />}
+      {icon && !isLargeText && <Icon name={icon} color={content} />}
       <AppText variant="rowTitle" color={content} align="center">
         {title}
       </AppText>
@@ -57,7 +59,7 @@ const styles = StyleSheet.create({
     gap: 6,
     minHeight: 48,
     maxWidth: '100%',
-    paddingHorizontal: SPACING.lg,
+    paddingHorizontal: SPACING.md,
     paddingVertical: SPACING.sm,
     borderWidth: 1,
     borderRadius: RADII.card,

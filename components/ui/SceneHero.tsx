@@ -5,6 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import { OVERLAYS, SPACING } from '@/constants/theme';
 import { type DayPhase, getDayPhase } from '@/lib/domain/daylight';
 import { useClock } from '@/lib/hooks/useClock';
+import { useIsLargeText } from '@/lib/hooks/useIsLargeText';
 import { Card } from './Card';
 
 const SCENES: Record<DayPhase, number> = {
@@ -25,6 +26,8 @@ interface SceneHeroProps {
 /** The shore at the current time of day. The scrim spans the full width of `children`. */
 export function SceneHero({ isOvercast = false, footer, children }: SceneHeroProps): ReactNode {
   const dayPhase = useClock(getDayPhase);
+  // Large text fills the width, which leaves no room for a fade.
+  const hasFade = !useIsLargeText();
   return (
     <Card>
       <View aria-hidden style={StyleSheet.absoluteFill}>
@@ -43,13 +46,15 @@ export function SceneHero({ isOvercast = false, footer, children }: SceneHeroPro
         )}
       </View>
       <View style={styles.row}>
-        <View style={styles.text}>{children}</View>
-        <LinearGradient
-          colors={[OVERLAYS.scrim, OVERLAYS.scrimEdge]}
-          start={{ x: 0, y: 0 }}
-          end={{ x: 1, y: 0 }}
-          style={styles.fade}
-        />
+        <View style={[styles.text, !hasFade && styles.fullWidthText]}>{children}</View>
+        {hasFade && (
+          <LinearGradient
+            colors={[OVERLAYS.scrim, OVERLAYS.scrimEdge]}
+            start={{ x: 0, y: 0 }}
+            end={{ x: 1, y: 0 }}
+            style={styles.fade}
+          />
+        )}
       </View>
       {footer && <View style={styles.footer}>{footer}</View>}
     </Card>
@@ -67,5 +72,6 @@ const styles = StyleSheet.create({
     paddingLeft: SPACING.lg,
     backgroundColor: OVERLAYS.scrim,
   },
+  fullWidthText: { flexGrow: 1, paddingRight: SPACING.lg },
   fade: { flexGrow: 1, minWidth: SPACING.lg, maxWidth: 120 },
 });

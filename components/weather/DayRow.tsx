@@ -80,7 +80,12 @@ export function DayRow({ day, isToday, scale }: DayRowProps): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  button: { minHeight: 52, paddingLeft: SPACING.lg, paddingRight: SPACING.md, paddingVertical: 6 },
+  button: {
+    gap: SPACING.xxs,
+    paddingLeft: SPACING.lg,
+    paddingRight: SPACING.md,
+    paddingVertical: 10,
+  },
   columns: { columnGap: SPACING.xs },
   // Without a basis of 0, Yoga gives a row with a growing child a whole line.
   inlineBar: { flex: 1 },

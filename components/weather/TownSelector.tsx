@@ -16,7 +16,7 @@ interface TownSelectorProps {
 }
 
 /** Keeps part of the adjacent chips visible at large text. */
-const MAX_CHIP_WIDTH_FRACTION = 0.85;
+const MAX_CHIP_WIDTH_FRACTION = 0.75;
 
 /** One chip for each town, with the selected one centred. */
 export function TownSelector({ towns, selectedTown }: TownSelectorProps): ReactNode {
