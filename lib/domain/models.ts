@@ -8,11 +8,26 @@ const coordinatesShape = {
   lon: z.number().min(COUNTY_BOUNDS.west).max(COUNTY_BOUNDS.east),
 };
 
-/** An ISO 8601 time with `Z` or an offset. Seconds are optional. */
-export const instantSchema = z.union([
-  z.iso.datetime({ offset: true }),
-  z.iso.datetime({ offset: true, precision: -1 }),
-]);
+/** An ISO 8601 time with `Z` or an offset, normalised to the form that `Date.parse` guarantees. */
+export const instantSchema = z
+  .string()
+  .trim()
+  .overwrite((text) => text.replace(' ', 'T').replace(/([+-]\d\d)(\d\d)$/, '$1:$2'))
+  .pipe(
+    z.union([z.iso.datetime({ offset: true }), z.iso.datetime({ offset: true, precision: -1 })]),
+  );
+
+/** Accepts the values of `schema` in any letter case, and with surrounding whitespace. */
+function ignoreCase<Value extends string>(
+  schema: z.ZodType<Value> & { options: Value[] },
+): z.ZodType<Value> {
+  const valuesByLowerCase = new Map(schema.options.map((value) => [value.toLowerCase(), value]));
+  return z.preprocess(
+    (value) =>
+      typeof value === 'string' ? valuesByLowerCase.get(value.trim().toLowerCase()) : value,
+    schema,
+  );
+}
 
 function isAbsent(value: unknown): boolean {
   return value === null || (typeof value === 'string' && value.trim() === '');
@@ -29,7 +44,7 @@ export const statusSchema = z.enum(['open', 'closed', 'full', 'tideClosed', 'unk
 
 export const featureSchema = z.object({
   id: textSchema,
-  type: z.enum(['park', 'access', 'ramp', 'lifeguard', 'restroom', 'inletPark']),
+  type: ignoreCase(z.enum(['park', 'access', 'ramp', 'lifeguard', 'restroom', 'inletPark'])),
   name: textSchema,
   town: textSchema,
   ...coordinatesShape,
@@ -38,7 +53,7 @@ export const featureSchema = z.object({
     .transform((amenities) => [...new Set(amenities)].filter(Boolean)),
   description: z.string().trim(),
   photoUrl: allowAbsent(httpUrlSchema),
-  status: allowAbsent(statusSchema),
+  status: allowAbsent(ignoreCase(statusSchema)),
   statusReason: allowAbsent(textSchema),
   statusUpdatedAt: allowAbsent(instantSchema),
   lifeguardHours: allowAbsent(textSchema),
@@ -46,7 +61,7 @@ export const featureSchema = z.object({
 
 export const statusItemSchema = z.object({
   featureId: textSchema,
-  status: statusSchema,
+  status: ignoreCase(statusSchema),
   reason: allowAbsent(textSchema),
   updatedAt: instantSchema,
 });
@@ -63,7 +78,9 @@ export const tidePointSchema = z.object({
   heightFt: z.number().min(-60).max(60),
 });
 
-export const tideExtremeSchema = tidePointSchema.extend({ kind: z.enum(['high', 'low']) });
+export const tideExtremeSchema = tidePointSchema.extend({
+  kind: ignoreCase(z.enum(['high', 'low'])),
+});
 
 export const weatherHourSchema = z.object({
   ...coordinatesShape,

@@ -19,21 +19,26 @@ describe('a status item', () => {
     { reason: '  ' },
     { extraField: 1 },
     { featureId: ' ramp-1 ' },
+    { status: ' OPEN' },
+    { updatedAt: '2027-01-09 14:41:00Z' },
   ])('with %j is read as the plain item', (overrides) => {
     expect(parseStatuses([buildStatusItem(overrides)])).toEqual([buildStatusItem()]);
   });
 
-  test.each(['2026-06-01T10:05:00-04:00', '2026-06-01T14:05:00.147161Z', '2026-06-01T14:05Z'])(
-    'with the time %s is accepted',
-    (updatedAt) => {
-      expect(parseStatuses([buildStatusItem({ updatedAt })])).toHaveLength(1);
-    },
-  );
+  test.each([
+    '2026-06-01T10:05:00-04:00',
+    '2026-06-01T14:05:00.147161Z',
+    '2026-06-01T14:05Z',
+    '2026-06-01T10:05:00-0400',
+  ])('with the time %s is accepted', (updatedAt) => {
+    expect(parseStatuses([buildStatusItem({ updatedAt })])).toHaveLength(1);
+  });
 
   test.each([
     { updatedAt: '2026-06-01T10:05:00' },
     { updatedAt: '2026-02-30T10:05:00Z' },
     { status: 'ajar' },
+    { status: 'not open' },
     { reason: 4 },
   ])('with %j is dropped, and the others stay', (overrides) => {
     const validItem = buildStatusItem({ featureId: 'ramp-2' });
