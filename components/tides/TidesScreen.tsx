@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { type ReactNode, useDeferredValue } from 'react';
 import { FeedFallback } from '@/components/ui/FeedFallback';
 import { OfflineBanner } from '@/components/ui/OfflineBanner';
 import { ScrollScreen } from '@/components/ui/ScrollScreen';
@@ -19,6 +19,8 @@ function findOldestOfflineFeed(feeds: FeedResult<unknown>[]): FeedResult<unknown
 export function TidesScreen(): ReactNode {
   const tides = useStationTides();
   const forecast = useTownForecast();
+  // The forecast is most of the screen's render cost, and starts below the chart's first frame.
+  const isForecastMounted = useDeferredValue(true, false);
   const feeds = [tides, forecast];
   const offlineFeed = findOldestOfflineFeed(feeds);
   // With a station list, the sections remain, so that the user can return to a cached station.
@@ -36,7 +38,7 @@ export function TidesScreen(): ReactNode {
         <>
           <TideSection tides={tides} />
           <DaylightTiles />
-          <WeatherSection forecast={forecast} />
+          {isForecastMounted && <WeatherSection forecast={forecast} />}
         </>
       )}
     </ScrollScreen>
