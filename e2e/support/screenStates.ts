@@ -40,6 +40,13 @@ export async function findWcagViolations(page: Page) {
   return violations.flatMap(({ id, nodes }) => nodes.map(({ html }) => `${id}: ${html}`));
 }
 
+export async function waitForImages(page: Page) {
+  await page.evaluate(() => [...document.images].forEach((image) => (image.loading = 'eager')));
+  await page.waitForFunction(() =>
+    [...document.images].every((image) => image.complete || !image.checkVisibility()),
+  );
+}
+
 /** Grows the window to the length of the content, so that one picture shows all of it. */
 async function captureScreenshot(page: Page, path: string) {
   const { width, height } = page.viewportSize();
@@ -59,10 +66,7 @@ async function captureScreenshot(page: Page, path: string) {
     width,
     height: Math.min(height + overflowHeight, MAX_SCREENSHOT_HEIGHT),
   });
-  await page.evaluate(() => [...document.images].forEach((image) => (image.loading = 'eager')));
-  await page.waitForFunction(() =>
-    [...document.images].every((image) => image.complete || !image.checkVisibility()),
-  );
+  await waitForImages(page);
   await page.screenshot({ path, animations: 'disabled' });
 }
 
