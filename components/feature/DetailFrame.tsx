@@ -83,5 +83,5 @@ const styles = StyleSheet.create({
   barFill: { position: 'absolute', inset: 0 },
   scrollContent: { flexGrow: 1 },
   photoFade: { position: 'absolute', left: 0, right: 0, bottom: 0, height: 40 },
-  body: { flexGrow: 1, gap: SPACING.md, paddingHorizontal: SPACING.lg, paddingTop: SPACING.xs },
+  body: { flexGrow: 1, gap: SPACING.md, paddingHorizontal: SPACING.lg, paddingTop: SPACING.sm },
 });

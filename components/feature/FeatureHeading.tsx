@@ -15,7 +15,7 @@ export function FeatureHeading({ feature }: { feature: Feature }): ReactNode {
   const parts = [typeLabel, feature.town, distance?.text];
   return (
     <View>
-      <AppText role="heading" variant="title">
+      <AppText role="heading" variant={isLargeText ? 'section' : 'title'}>
         {feature.name}
       </AppText>
       <AppText
