@@ -3,6 +3,7 @@ import { createHttpFeedClient } from '@/lib/feeds/httpFeedClient';
 import type { Services } from '@/lib/services/services';
 import { simulateFontScale } from './fontScale';
 import { PreviewMapCanvas } from './map/PreviewMapCanvas';
+import { simulatePhoneWidth } from './phoneWidth';
 import { readPreviewOptions } from './previewOptions';
 import { createAnnouncer, focusView } from './screenReader';
 import { showSystemBanner } from './systemBanner';
@@ -14,6 +15,7 @@ import { FakeNotificationService } from '../fakes/fakeNotificationService';
 /** Assembles the browser's stand-ins for a phone's services. */
 export function createPreviewServices(): Services {
   const options = readPreviewOptions();
+  simulatePhoneWidth();
   simulateFontScale(options.fontScale);
 
   const networkService = new FakeNetworkService(options.network === 'online');
