@@ -19,6 +19,24 @@ defineScreenStates('feature', [
   createFeatureState('lifeguard', 'flagler-station', /^Updated/),
   createFeatureState('not-found', 'unknown-id', /Place not found/),
   {
+    name: 'loading',
+    async open(app, page) {
+      app.feed.faults.set('features', 'slow');
+      await app.open('/feature/NS-110');
+      await page.getByRole('progressbar', { name: 'Loading this place' }).waitFor();
+    },
+  },
+  {
+    name: 'offline',
+    async open(app, page) {
+      await app.open('/feature/DB-059');
+      await page.getByText('Best times follow').waitFor();
+      await page.getByText('Nearest open ramp').waitFor();
+      await app.open('/feature/DB-059', { network: 'offline' });
+      await app.dismissToast();
+    },
+  },
+  {
     name: 'reminder-set',
     async open(app, page) {
       await app.open('/feature/NS-110');

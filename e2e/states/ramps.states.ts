@@ -24,6 +24,24 @@ defineScreenStates('ramps', [
     },
   },
   {
+    name: 'empty',
+    async open(app, page) {
+      const { county } = app.feed;
+      county.setFeatures(county.features.filter(({ type }) => type !== 'ramp'));
+      await app.open('/ramps');
+      await page.getByText('No ramps listed').waitFor();
+    },
+  },
+  {
+    name: 'status-unknown',
+    async open(app, page) {
+      app.feed.faults.set('statuses', 'refusing').set('tides', 'slow').set('weather', 'slow');
+      await app.open('/ramps');
+      await page.getByText('Status unknown').waitFor();
+      await app.dismissToast();
+    },
+  },
+  {
     name: 'failed',
     async open(app, page) {
       app.feed.faults.set('features', 'refusing');

@@ -119,6 +119,14 @@ defineScreenStates('settings', [
     },
   },
   {
+    name: 'notifications-denied',
+    async open(app, page) {
+      await app.open('/settings', { notifications: 'denied' });
+      await app.pressButton('Allow notifications');
+      await page.getByRole('button', { name: 'Open Settings' }).waitFor();
+    },
+  },
+  {
     name: 'privacy',
     async open(app, page) {
       await app.open('/privacy');
