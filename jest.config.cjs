@@ -30,6 +30,8 @@ const sharedConfig = {
 module.exports = {
   // With a cold cache, the first test of each worker also transforms the whole app.
   testTimeout: 300_000,
+  // A worker's heap grows with each file, and a large one exits too slowly for Jest.
+  workerIdleMemoryLimit: '800MB',
   projects: [
     {
       ...sharedConfig,
