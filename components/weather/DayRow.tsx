@@ -10,7 +10,6 @@ import { formatCountyDate } from '@/lib/domain/countyTime';
 import type { ForecastDay, TemperatureRange } from '@/lib/domain/forecastDays';
 import { joinDisplayParts, joinLabelParts } from '@/lib/domain/text';
 import { formatDaySummary, formatWindSpeed } from '@/lib/domain/weatherText';
-import { useDrivingDayText } from '@/lib/hooks/useDrivingDayText';
 import { useIsLargeText } from '@/lib/hooks/useIsLargeText';
 import { useUnits } from '@/lib/hooks/useUnits';
 import { DayDetails } from './DayDetails';
@@ -21,19 +20,19 @@ interface DayRowProps {
   day: ForecastDay;
   isToday: boolean;
   scale: TemperatureRange;
+  drivingText: string | undefined;
 }
 
 /** In points at 100% text. Equal widths align the bars of all rows. */
 const COLUMN_WIDTHS = { name: 46, condition: 56 };
 
 /** One day of the week. A tap expands its details. */
-export function DayRow({ day, isToday, scale }: DayRowProps): ReactNode {
+export function DayRow({ day, isToday, scale, drivingText }: DayRowProps): ReactNode {
   const units = useUnits();
   const isLargeText = useIsLargeText();
   const { fontScale } = useWindowDimensions();
   const [isExpanded, setIsExpanded] = useState(false);
   const { date, condition } = day;
-  const drivingText = useDrivingDayText(date);
   const formatDayName = (pattern: string): string =>
     isToday ? 'Today' : formatCountyDate(date, pattern);
   const windText = `Wind up to ${formatWindSpeed(day.maxWindMetersPerSecond, units).text}`;
