@@ -23,7 +23,7 @@ export function WeatherSection({ forecast }: { forecast: TownForecast }): ReactN
           {/* The heights match the cards, so that a change of town keeps the scroll offset. */}
           <Placeholder height={230} />
           <Placeholder height={182} />
-          <Placeholder height={418} />
+          <Placeholder height={591} />
         </FeedFallback>
       )}
     </>
