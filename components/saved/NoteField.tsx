@@ -51,6 +51,7 @@ export function NoteField({ note, onChange }: NoteFieldProps): ReactNode {
           returnKeyType="done"
           submitBehavior="blurAndSubmit"
           textAlignVertical="top"
+          maxFontSizeMultiplier={TYPOGRAPHY.body.maxFontScale}
           value={note}
           onChangeText={applyEdit}
           onFocus={() => setIsFocused(true)}
